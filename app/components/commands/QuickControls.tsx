@@ -1,0 +1,3 @@
+export function QuickControls(): null {
+  return null;
+}

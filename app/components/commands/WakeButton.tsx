@@ -1,0 +1,3 @@
+export function WakeButton(): null {
+  return null;
+}

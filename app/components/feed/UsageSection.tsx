@@ -1,0 +1,3 @@
+export function UsageSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useUnreadAlerts(): number {
+  return 0;
+}
