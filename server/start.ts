@@ -2,7 +2,8 @@ import type { AddressInfo } from "node:net";
 import type { Dialect } from "kysely";
 import { type Logger, pino } from "pino";
 import { type Clock, systemClock } from "./clock";
-import { loneServer } from "./cluster/loneServer";
+import { joinCluster } from "./cluster/joinCluster";
+import type { Track } from "./cluster/session";
 import type { Config } from "./config";
 import { dialectFor } from "./db/dialect";
 import { openDatabase } from "./db/open";
@@ -24,6 +25,7 @@ export interface Edges {
   send?: Send;
   log?: Logger;
   dialect?: Dialect;
+  track?: Track;
 }
 
 export interface RunningServer {
@@ -68,7 +70,12 @@ export async function startServer(
     config,
     edges.dialect ?? dialectFor(config, log),
   );
-  const cluster = loneServer(clock);
+  const cluster = await joinCluster(config, clock, log, edges.track).catch(
+    async (error: unknown) => {
+      await db.destroy();
+      throw error;
+    },
+  );
   const http = await createHttp(config, log);
   const signIns = new SignIns(db, clock, cluster);
   const links = new Links(db, cluster);
