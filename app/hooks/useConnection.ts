@@ -1,3 +1,4 @@
+import type { Feed } from "@companion/core/snapshot";
 import type { VehicleLink } from "@companion/core/vehicle";
 import { useReach, type Outage } from "api/reach";
 import { useTranslation } from "react-i18next";
@@ -19,28 +20,26 @@ interface Connection {
 
 function carProblem(
   vehicle: VehicleLink,
-  teslaUnreachable: boolean,
+  feedProblem: Feed["feedProblem"],
 ): CarProblem | null {
   if (vehicle.relinkRequired) return "relink_required";
   if (!vehicle.active) return "access_lost";
-  return teslaUnreachable ? "tesla_unreachable" : null;
+  // A billing or rate limit makes data stale too, yet a person's command may still be tried.
+  return feedProblem === "tesla_unreachable" ? feedProblem : null;
 }
 
 export function useConnection(): Connection {
   const { t } = useTranslation();
   const vehicle = useVehicle();
   const reach = useReach((state) => state.reach);
-  const { stale, teslaUnreachable } = useSnapshot((snapshot) => ({
-    stale: snapshot.stale,
-    // A billing or rate limit makes data stale too, yet a person's command may still be tried.
-    teslaUnreachable:
-      snapshot.feedProblem === "tesla_unreachable" ||
-      (snapshot.stale && snapshot.feedProblem === null),
+  const { stale, feedProblem } = useSnapshot(({ stale, feedProblem }) => ({
+    stale,
+    feedProblem,
   }));
 
   const problem =
     reach === "online" || reach === "connecting"
-      ? carProblem(vehicle, teslaUnreachable)
+      ? carProblem(vehicle, feedProblem)
       : reach;
   const obstacle = problem ?? (reach === "connecting" ? reach : null);
   return {

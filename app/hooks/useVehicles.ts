@@ -5,5 +5,6 @@ import { useSession } from "api/session";
 
 export function useVehicles(): UseQueryResult<VehicleLink[]> {
   const signedIn = useSession(({ token }) => token !== null);
-  return useQuery({ ...vehiclesQuery, enabled: signedIn });
+  // A screen that mounts on an error must not retry, or it would replace the error with a spinner.
+  return useQuery({ ...vehiclesQuery, enabled: signedIn, retryOnMount: false });
 }

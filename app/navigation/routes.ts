@@ -7,6 +7,7 @@ export interface Routes {
   VehiclePicker: undefined;
   Dashboard: undefined;
   Settings: undefined;
+  TimeZone: undefined;
 }
 
 export type RouteName = keyof Routes;

@@ -1,0 +1,1 @@
+export { ApplePageButton as AppleButton } from "./ApplePageButton";
