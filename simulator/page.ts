@@ -127,6 +127,12 @@ const STYLE = html`<style>
     background: var(--ink);
     border-color: var(--ink);
   }
+  [role="alert"] {
+    margin: 8px 0 0;
+  }
+  .row select {
+    min-width: 150px;
+  }
   .stack {
     display: grid;
     gap: 10px;

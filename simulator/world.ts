@@ -18,6 +18,8 @@ export interface SimulatorOptions {
   /** Enforces Tesla's per-minute limits. */
   rateLimits?: boolean;
   refreshGraceMs?: number;
+  /** Accepts refresh tokens from an earlier run, so that a restart needs no re-link. */
+  keepLinks?: boolean;
   /** Stands in for Tesla fetching the PEM from a domain that registers. */
   fetchPublicKey?: (domain: string) => Promise<string | null> | string | null;
 }

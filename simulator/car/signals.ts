@@ -135,13 +135,13 @@ const SIGNALS = new Map(
   Object.entries({ ...DRIVING, ...CHARGING, ...DRIFTING, ...STEPPED }),
 );
 
-/** A field that is not modelled reads as invalid. */
+/** Undefined for a field that is not modelled. */
 export function readSignal(
   field: string,
   state: CarState,
   pathAhead: Point[],
 ): unknown {
-  return SIGNALS.get(field)?.(state, pathAhead) ?? null;
+  return SIGNALS.get(field)?.(state, pathAhead);
 }
 
 /** Whether the field can change by itself, between two of the car's events. */

@@ -105,6 +105,7 @@ export class Stream {
       (rule.resend_interval_seconds ?? Infinity) * SECOND,
     );
     const value = readSignal(field, state, drive?.ahead ?? []);
+    if (value === undefined) return Infinity;
     const json = JSON.stringify(value);
     let last = this.sent.get(field);
     const changed =

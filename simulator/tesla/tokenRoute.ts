@@ -45,6 +45,8 @@ async function grantTokens(world: World, body: unknown): Promise<Reply> {
     return { status: 200, body: await world.tokens.issuePartner(region) };
   }
   if (form.grant_type === "refresh_token") {
+    if (world.options.keepLinks)
+      world.tokens.adopt(form.refresh_token, world.fleet.accounts);
     const tokens = await world.tokens.refresh(form.refresh_token);
     return tokens
       ? { status: 200, body: tokens }

@@ -41,13 +41,19 @@ interface Grant {
   previous?: string;
 }
 
+function regionalSecret(account: Account): string {
+  return `${account.region.toUpperCase()}_${randomBytes(24).toString("hex")}`;
+}
+
 export class Tokens {
   readonly refreshCounts = new Map<string, number>();
   private readonly key = randomBytes(32);
+  private readonly runId = randomUUID();
   private readonly codes = new Map<
     string,
     { grant: Grant; redirectUri: string; expiresAt: number }
   >();
+  private readonly adopted = new Set<string>();
   private readonly bearers = new Map<string, Bearer>();
   private readonly refreshTokens = new Map<
     string,
@@ -65,7 +71,7 @@ export class Tokens {
   }
 
   newCode(account: Account, scopes: string[], redirectUri: string): string {
-    const code = `${account.region.toUpperCase()}_${randomBytes(24).toString("hex")}`;
+    const code = regionalSecret(account);
     const expiresAt = this.clock.now() + CODE_MS;
     this.codes.set(code, {
       grant: this.newGrant(account, scopes),
@@ -112,6 +118,19 @@ export class Tokens {
     return this.rotate(grant);
   }
 
+  /** Takes over a refresh token that an earlier run issued, if its account exists here. */
+  adopt(token: string, accounts: Map<string, Account>): void {
+    const [, runId, accountId = "", ...scopes] = token.split(":");
+    const account = accounts.get(decodeURIComponent(accountId));
+    if (!account || runId === this.runId || this.adopted.has(token)) return;
+    this.adopted.add(token);
+    const grant = { account, scopes, current: token };
+    this.refreshTokens.set(token, {
+      grant,
+      expiresAt: this.clock.now() + REFRESH_MS,
+    });
+  }
+
   revoke(account: Account): void {
     for (const [token, { grant }] of this.refreshTokens) {
       if (grant.account === account) this.refreshTokens.delete(token);
@@ -141,12 +160,19 @@ export class Tokens {
     };
   }
 
+  private newRefreshToken({ account, scopes }: Grant): string {
+    return [
+      regionalSecret(account),
+      this.runId,
+      encodeURIComponent(account.id),
+      ...scopes,
+    ].join(":");
+  }
+
   private async rotate(grant: Grant): Promise<TokenReply> {
     const { account, scopes } = grant;
     const offline = scopes.includes("offline_access");
-    const refreshToken = offline
-      ? `${account.region.toUpperCase()}_${randomBytes(32).toString("hex")}`
-      : undefined;
+    const refreshToken = offline ? this.newRefreshToken(grant) : undefined;
     grant.current = refreshToken;
     if (refreshToken)
       this.refreshTokens.set(refreshToken, {
