@@ -65,7 +65,14 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { baseUrl: "/app" },
-  extra: { serverUrl: APP_SERVER_URL, sentryDsn: SENTRY_DSN },
+  extra: {
+    serverUrl: APP_SERVER_URL,
+    sentryDsn: SENTRY_DSN,
+    hasMapsKey: {
+      android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+      ios: Boolean(GOOGLE_MAPS_IOS_KEY),
+    },
+  },
   plugins: [
     "expo-apple-authentication",
     "expo-asset",
