@@ -51,5 +51,6 @@ test("every key of vehicle_data occurs, with the same type, in a real reply", as
   // Documented, but none of the real replies was taken on the move.
   expect([...unseen].sort()).toEqual([
     "drive_state.active_route_energy_at_arrival number",
+    "drive_state.shift_state string",
   ]);
 });

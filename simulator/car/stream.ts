@@ -5,6 +5,7 @@ import { isCharging } from "./battery";
 import { distanceKm } from "./geo";
 import type { Life } from "./life";
 import { isMoving, readSignal } from "./signals";
+import type { CarState } from "./state";
 
 const fieldRule = z.object({
   interval_seconds: z.number().positive(),
@@ -49,6 +50,13 @@ function delta(before: unknown, after: unknown): number {
       { lat: after.latitude, lon: after.longitude },
     )
   );
+}
+
+/** When to see whether a creeping value has moved enough. Fields share these moments, to save timers. */
+function nextGlance(state: CarState, at: number): number {
+  const parkedMs = isCharging(state) ? 15 * SECOND : MINUTE;
+  const stepMs = state.gear === "P" ? parkedMs : 5 * SECOND;
+  return (Math.floor(at / stepMs) + 1) * stepMs;
 }
 
 /** One car's telemetry, as fleet-telemetry's MQTT dispatcher publishes it. */
@@ -104,10 +112,13 @@ export class Stream {
       intervalMs,
       (rule.resend_interval_seconds ?? Infinity) * SECOND,
     );
+    const moving = isMoving(field, state);
+    let last = this.sent.get(field);
+    if (moving && last && at < last.at + intervalMs)
+      return last.at + intervalMs;
     const value = readSignal(field, state, drive?.ahead ?? []);
     if (value === undefined) return Infinity;
     const json = JSON.stringify(value);
-    let last = this.sent.get(field);
     const changed =
       last !== undefined &&
       last.json !== json &&
@@ -119,12 +130,8 @@ export class Stream {
     } else if (changed) {
       return last.at + intervalMs;
     }
-    if (!isMoving(field, state)) return last.at + resendMs;
-    if (at < last.at + intervalMs) return last.at + intervalMs;
-    const active = state.gear !== "P" || isCharging(state);
-    return Math.min(
-      last.at + resendMs,
-      at + (active ? Math.min(intervalMs, MINUTE) : MINUTE),
-    );
+    if (!moving) return last.at + resendMs;
+    if (at === last.at) return at + intervalMs;
+    return Math.min(last.at + resendMs, nextGlance(state, at));
   }
 }
