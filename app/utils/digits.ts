@@ -4,7 +4,7 @@ const ARABIC_INDIC = "٠١٢٣٤٥٦٧٨٩";
 export function toArabicDigits(text: string): string {
   return text
     .replace(/(\d)\.(?=\d)/g, "$1٫")
-    .replace(/(\d),(?=\d{3})/g, "$1٬")
+
     .replace(/%/g, "٪")
     .replace(/\d/g, (digit) => ARABIC_INDIC.charAt(Number(digit)));
 }

@@ -64,14 +64,17 @@ export function createNumberFormatter({
   const number: Format = (value, decimals = 0) => {
     if (!isKnown(value)) return DASH;
     const size = roundTo(Math.abs(value), decimals);
-    const text = digits(
-      size
-        .toFixed(decimals)
-        .replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ",")),
-    );
+    const plain = size.toFixed(decimals);
+    // Cairo draws the Arabic thousands mark like the decimal one, so those numerals go ungrouped.
+    const text = arabicDigits
+      ? toArabicDigits(plain)
+      : plain.replace(/^\d+/, (whole) =>
+          whole.replace(/\B(?=(\d{3})+$)/g, ","),
+        );
     if (value >= 0 || size === 0) return text;
-    // The isolate keeps the sign at the number's left in right-to-left text.
-    return language === "ar" ? `\u2066-${text}\u2069` : `-${text}`;
+    if (language === "en") return `-${text}`;
+    // An isolate holds the sign right of Arabic-Indic numerals, and left of Latin ones.
+    return `${arabicDigits ? "\u2067" : "\u2066"}-${text}\u2069`;
   };
 
   const unit = (quantity: Quantity): string =>

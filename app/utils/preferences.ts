@@ -8,18 +8,16 @@ import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-function firstPreferences(): Preferences {
+/** The first of the phone's languages that the app speaks. */
+export function phoneLanguage(): Preferences["language"] {
   const spoken = getLocales().find(
     ({ languageCode }) => languageCode === "ar" || languageCode === "en",
   );
-  return {
-    ...defaultPreferences,
-    language: spoken?.languageCode === "ar" ? "ar" : "en",
-  };
+  return spoken?.languageCode === "ar" ? "ar" : "en";
 }
 
 export const usePreferences = create<Preferences>()(
-  persist(firstPreferences, {
+  persist(() => ({ ...defaultPreferences, language: phoneLanguage() }), {
     name: "preferences",
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

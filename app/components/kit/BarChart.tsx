@@ -16,7 +16,7 @@ interface BarChartProps {
 }
 
 const WIDEST_BAR = 28;
-const CAPTION_LETTER_WIDTH = 8;
+const CAPTION_LETTER_WIDTH = 7;
 
 export function BarChart({
   label,

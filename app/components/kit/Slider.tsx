@@ -1,9 +1,9 @@
 import { roundTo } from "@companion/core/units";
 import CommunitySlider from "@react-native-community/slider";
-import { getLocales } from "expo-localization";
 import { useState, type KeyboardEvent, type ReactElement } from "react";
 import { I18nManager, Platform, StyleSheet, View } from "react-native";
 import { useDirection } from "utils/direction";
+import { phoneLanguage } from "utils/preferences";
 import { TOUCH_TARGET, usePalette } from "utils/theme";
 
 interface SliderProps {
@@ -25,7 +25,7 @@ interface SliderProps {
 
 /** Left alone, iOS's slider follows the phone's language, Android's the native layout, and the browser's nothing. */
 function runsRightToLeft(): boolean {
-  if (Platform.OS === "ios") return getLocales()[0].textDirection === "rtl";
+  if (Platform.OS === "ios") return phoneLanguage() === "ar";
   return Platform.OS === "android" && I18nManager.isRTL;
 }
 

@@ -29,16 +29,14 @@ describe("Slider", () => {
   afterEach(() => Object.assign(I18nManager, { isRTL: false }));
 
   it.each([
-    ["en", "ltr", false],
-    ["ar", "ltr", true],
-    ["en", "rtl", true],
-    ["ar", "rtl", false],
+    ["en", "en", false],
+    ["ar", "en", true],
+    ["en", "ar", true],
+    ["ar", "ar", false],
   ] as const)(
-    "follows an app in %s on a %s phone",
+    "follows an app in %s on a phone in %s",
     async (language, phone, invertedOnIos) => {
-      jest
-        .mocked(getLocales)
-        .mockReturnValue([{ textDirection: phone }] as any);
+      jest.mocked(getLocales).mockReturnValue([{ languageCode: phone }] as any);
       Object.assign(I18nManager, { isRTL: language === "ar" });
       const onCommit = jest.fn();
       await renderScreen(slider(onCommit), { preferences: { language } });

@@ -18,7 +18,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { space } from "utils/theme";
+import { radius, space } from "utils/theme";
 import {
   bearingOf,
   FIT_PADDING,
@@ -35,6 +35,7 @@ function turned(bearing: number): CSSProperties {
   return {
     top: "50%",
     left: "50%",
+    right: "auto",
     width: "142vmax",
     height: "142vmax",
     transform: `translate(-50%, -50%) rotate(${-bearing}deg)`,
@@ -63,12 +64,18 @@ export default function MapEngine(props: MapEngineProps): ReactElement {
     onPick?.({ lat: latlng.lat, lon: latlng.wrap().lng }),
   );
 
+  const opening = useEffectEvent(() => {
+    const [first] = points;
+    return {
+      center: latLng(first ?? WORLD_VIEW.center),
+      zoom: first ? STREET_ZOOM : WORLD_VIEW.zoom,
+    };
+  });
+
   useEffect(() => {
     if (!container.current) return;
     const created = createMap(container.current, {
-      center: latLng(WORLD_VIEW.center),
-      zoom: WORLD_VIEW.zoom,
-      minZoom: WORLD_VIEW.zoom,
+      ...opening(),
       maxZoom: 18,
       zoomControl: false,
       attributionControl: false,
@@ -120,7 +127,6 @@ export default function MapEngine(props: MapEngineProps): ReactElement {
     if (map && size) frame(map);
   }, [map, size, key]);
 
-  const background = palette.scheme === "light" ? palette.raised : palette.page;
   return (
     <>
       <div
@@ -136,14 +142,14 @@ export default function MapEngine(props: MapEngineProps): ReactElement {
           ref={container}
           role={mini ? "img" : "group"}
           aria-label={label}
-          style={{ height: "100%", background }}
+          style={{ height: "100%" }}
         />
       </div>
       {kmPerPoint > 0 && (
         <ScaleBar kmPerPoint={kmPerPoint} colour={palette.muted} />
       )}
       {!mini && (
-        <View style={styles.zoom}>
+        <View style={[styles.zoom, { backgroundColor: palette.page }]}>
           <IconButton
             icon={Add}
             label={t("common.map.zoomIn")}
@@ -161,5 +167,12 @@ export default function MapEngine(props: MapEngineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  zoom: { position: "absolute", bottom: space.m, end: space.m, gap: space.s },
+  zoom: {
+    position: "absolute",
+    bottom: space.m,
+    end: space.m,
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.pill,
+  },
 });

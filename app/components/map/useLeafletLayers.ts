@@ -11,9 +11,9 @@ import {
 } from "leaflet";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { drawGround } from "./ground";
 import type { MapEngineProps } from "./mapTypes";
 import { carArt, MARKER_SIZE, markerArt } from "./markerArt";
-import { graticule, loadCountries } from "./outlines";
 
 export function latLng({ lat, lon }: Position): LatLngTuple {
   return [lat, lon];
@@ -52,24 +52,7 @@ export function useLeafletLayers(
   const carLabel = useTranslation().t("common.map.car");
 
   useEffect(() => {
-    if (!map) return;
-    const ground = layerGroup().addTo(map);
-    let grid = graticule(map, palette).addTo(map);
-    const redrawGrid = (): void => {
-      grid.remove();
-      grid = graticule(map, palette).addTo(map).bringToBack();
-    };
-    map.on("moveend", redrawGrid);
-    // Without its outlines the map still shows the markers and the route.
-    loadCountries(palette).then(
-      (countries) => ground.addLayer(countries),
-      () => undefined,
-    );
-    return () => {
-      map.off("moveend", redrawGrid);
-      grid.remove();
-      ground.remove();
-    };
+    if (map) return drawGround(map, palette);
   }, [map, palette]);
 
   const press = useEffectEvent((id: string) =>
