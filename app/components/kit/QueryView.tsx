@@ -20,7 +20,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   // A query pauses while the phone is offline, and would spin for ever.
-  const error = query.fetchStatus === "paused" ? "phone_offline" : query.error;
+  const error = query.fetchStatus === "paused" ? "offline" : query.error;
   return error && query.fetchStatus !== "fetching" ? (
     <ErrorState error={error} onRetry={query.refetch} />
   ) : (
