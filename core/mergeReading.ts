@@ -4,6 +4,13 @@ export function isInGear({ gear }: Pick<Snapshot, "gear">): boolean {
   return gear !== null && gear !== "P";
 }
 
+/** Driving or charging. A car that falls silent in this state has lost its signal, not gone to sleep. */
+export function isUnderWay(
+  snapshot: Pick<Snapshot, "gear" | "chargeState">,
+): boolean {
+  return isInGear(snapshot) || snapshot.chargeState === "charging";
+}
+
 function chargeStateOf({ chargePhase }: Snapshot): Snapshot["chargeState"] {
   if (chargePhase === "noPower") return "stopped";
   return chargePhase === "starting" ? "charging" : chargePhase;

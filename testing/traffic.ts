@@ -5,17 +5,17 @@ import {
 import type { Dialect } from "kysely";
 import { type Send, sendOverNetwork } from "../server/send";
 
-/** Turns of the event loop in which a message crosses a loopback socket and the broker. */
-const BROKER_TURNS = 12;
-
 /** Counts the server's real I/O, so that simulated time moves on only when none is under way. */
 export class Traffic {
   private requests = 0;
   private connections = 0;
-  private turnsOwed = 0;
 
-  /** `held` is the number of requests that are themselves waiting for simulated time. */
-  constructor(private readonly held: () => number) {}
+  constructor(
+    /** The number of requests that are themselves waiting for simulated time. */
+    private readonly held: () => number,
+    /** The number of streamed messages that the server has yet to receive. */
+    private readonly streamed: () => number = () => 0,
+  ) {}
 
   send: Send = async (outgoing) => {
     this.requests++;
@@ -26,9 +26,10 @@ export class Traffic {
     }
   };
 
-  published() {
-    this.turnsOwed = BROKER_TURNS;
-  }
+  track = <Result>(io: Promise<Result>) => {
+    this.connections++;
+    return io.finally(() => this.connections--);
+  };
 
   watch(dialect: Dialect): Dialect {
     const createDriver = dialect.createDriver.bind(dialect);
@@ -57,11 +58,11 @@ export class Traffic {
       const busy =
         this.requests !== this.held() ||
         this.connections > 0 ||
-        this.turnsOwed-- > 0;
+        this.streamed() > 0;
       quiet = busy ? 0 : quiet + 1;
       if (Date.now() > deadline) {
         throw new Error(
-          `Never settled: ${this.requests} requests, ${this.held()} held, ${this.connections} connections`,
+          `Never settled: ${this.requests} requests, ${this.held()} held, ${this.connections} connections, ${this.streamed()} messages`,
         );
       }
     }

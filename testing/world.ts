@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { pino } from "pino";
 import { type Environment, readConfig } from "../server/config";
 import { dialectFor } from "../server/db/dialect";
@@ -15,6 +16,8 @@ export interface WorldOptions {
   flowing?: boolean;
   /** Adds a broker, so that cars which can stream do. */
   streaming?: boolean;
+  /** Streams through this broker instead, and closes it in the end. */
+  broker?: Awaited<ReturnType<typeof startBroker>>;
   onDisk?: boolean;
   settings?: Environment;
   simulator?: Parameters<typeof createSimulator>[0];
@@ -36,11 +39,28 @@ export async function startWorld(options: WorldOptions = {}) {
   const clock = new TestClock(new Date(start).getTime(), options.flowing);
   const sim = createSimulator({ clock, ...options.simulator });
   await sim.listen({ port: 0 });
-  const traffic = new Traffic(() => sim.heldRequests);
-  const broker = options.streaming ? await startBroker({}) : undefined;
+  let server: RunningServer;
+  let running = false;
+  let messagesDue = 0;
+  const subscription = () => {
+    const found = running ? server.services.subscription : undefined;
+    return found?.connected ? found : undefined;
+  };
+  const traffic = new Traffic(
+    () => sim.heldRequests,
+    () => {
+      const received = subscription()?.received;
+      if (received === undefined) messagesDue = 0;
+      return messagesDue - (received ?? 0);
+    },
+  );
+  const broker =
+    options.broker ?? (options.streaming ? await startBroker({}) : undefined);
   if (broker) {
     sim.publish = (topic, payload) => {
-      traffic.published();
+      const received = subscription()?.received;
+      if (received !== undefined)
+        messagesDue = Math.max(messagesDue, received) + 1;
       broker.publish(topic, payload);
     };
   }
@@ -60,8 +80,6 @@ export async function startWorld(options: WorldOptions = {}) {
     ...storage.settings,
     ...options.settings,
   };
-  let server: RunningServer;
-  let running = false;
   const url = () => server.url;
   const nobody = new Client(url, undefined, traffic.settle);
 
@@ -88,11 +106,19 @@ export async function startWorld(options: WorldOptions = {}) {
         clock,
         log,
         send: traffic.send,
+        track: traffic.track,
         dialect: traffic.watch(dialectFor(config, log)),
       });
       running = true;
+      messagesDue = 0;
+      if (broker && settings.MQTT_URL === broker.url) await world.subscribed();
       settings.PORT = new URL(server.url).port;
       await traffic.settle();
+    },
+
+    /** Waits, in real time, until the server hears the broker. */
+    async subscribed() {
+      while (!subscription()) await pause(2);
     },
 
     /** Stops without finishing what is under way. */

@@ -1,6 +1,6 @@
-import { mergeReading } from "@companion/core/mergeReading";
+import { isInGear, mergeReading } from "@companion/core/mergeReading";
 import type { Reading, Snapshot } from "@companion/core/snapshot";
-import { SECOND, toIso } from "@companion/core/time";
+import { MINUTE, SECOND, toIso } from "@companion/core/time";
 import type { CarState } from "./car";
 import type { Source } from "./observer";
 
@@ -26,6 +26,33 @@ export function isOutdated(car: CarState, { stampedAt }: Report): boolean {
   );
 }
 
+/** After this long, a car that went offline mid-drive or mid-charge is taken to be asleep. */
+const LONGEST_DROPOUT_MS = 30 * MINUTE;
+
+const unknownWhileSilent: Reading = {
+  speedKmh: null,
+  drivePowerKW: null,
+  chargePowerKW: null,
+  chargeCurrentA: null,
+  chargerVoltageV: null,
+  minutesToFull: null,
+};
+
+/** What can no longer be said of a car that is not online. Gear and charging outlast a dropout, but not sleep. */
+function lapsed(car: Snapshot, now: number): Reading {
+  const silentMs = now - Date.parse(car.presenceSince!);
+  if (car.presence === "offline" && silentMs < LONGEST_DROPOUT_MS)
+    return unknownWhileSilent;
+  return {
+    ...unknownWhileSilent,
+    ...(isInGear(car) && { gear: null }),
+    ...(car.chargeState === "charging" && { chargePhase: null }),
+    ...(car.climateOn && { climateOn: null }),
+    ...(car.userPresent && { userPresent: null }),
+    ...(car.sentryEvent && { sentryActivity: null }),
+  };
+}
+
 /** The snapshot after a report. Its time never runs backwards or ahead of ours. */
 export function advance(
   before: Snapshot,
@@ -43,5 +70,6 @@ export function advance(
     (before.presence === null || wasOnline !== isOnline)
   )
     after.presenceSince = toIso(now);
-  return after;
+  if (isOnline || after.presence === null) return after;
+  return mergeReading(after, lapsed(after, now));
 }

@@ -1,0 +1,301 @@
+import { isInGear, isUnderWay } from "@companion/core/mergeReading";
+import { SECOND } from "@companion/core/time";
+import type { Pace } from "../budget/pace";
+import type { Car, Change } from "../fleet/observer";
+import { CarReader, type ReaderServices } from "./carReader";
+import { type DataNeed, type Plan, planPolls, REST_MS } from "./planner";
+import { readersOf } from "./readers";
+import { StreamHealth } from "./streamHealth";
+import { Watchers } from "./watchers";
+
+export interface PollerServices extends ReaderServices {
+  paceOf(vin: string): Pace;
+  /** Bounds how many cars are being asked at once. */
+  limit<Result>(task: () => Promise<Result>): Promise<Result>;
+  asleepCheckMs: number;
+  /** Called after each visit. */
+  visited(car: Readonly<Car>): void;
+}
+
+export interface ReadOptions {
+  /** A snapshot this young will do. */
+  maxAgeMs?: number;
+  /** A live stream counts as current, at no cost. */
+  trustStream?: boolean;
+  /** Someone is waiting for it, so the budget does not hold it back. */
+  byPerson?: boolean;
+}
+
+/** Time for a command to show in the car's own report. */
+const SETTLE_MS = 2 * SECOND;
+const STREAM_START_MS = 30 * SECOND;
+/** However often apps connect, a car is asked no more often than this on their account. */
+const REOPEN_MS = 5 * SECOND;
+
+/** Follows the plan for one VIN. A visit is a free state check, then a paid read if one is due. */
+export class Poller {
+  needs: readonly DataNeed[] = [];
+  readonly stream = new StreamHealth();
+  private readonly watchers = new Watchers();
+  private readonly reader: CarReader;
+  private readonly appointments = new Map<string, number>();
+  private stirredAt = -Infinity;
+  private caughtUpAt = -Infinity;
+  /** `polledRead` lapses if the car turns out to stream. */
+  private owed = { check: Infinity, read: Infinity, polledRead: Infinity };
+  private timer: { at: number; cancel(): void } | undefined;
+  private visits: Promise<unknown> = Promise.resolve();
+  private visitsUnderWay = 0;
+  private waitingRead: Promise<boolean> | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly services: PollerServices,
+    private readonly car: Readonly<Car>,
+    private readonly notBefore: number,
+  ) {
+    this.reader = new CarReader(services, car, this.stream, this.watchers);
+    // The stream does not tell what a car is, so each is read once.
+    if (car.stampedAt === null) this.owed.read = notBefore;
+    this.replan();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.timer?.cancel();
+  }
+
+  readNow(options: ReadOptions): Promise<boolean> {
+    const { byPerson = false } = options;
+    if (this.isCurrent(options)) return Promise.resolve(true);
+    const visit = async (): Promise<boolean> => {
+      if (!byPerson) this.waitingRead = undefined;
+      if (this.isCurrent(options)) return true;
+      const allowed =
+        byPerson || this.services.paceOf(this.car.vin) !== "spent";
+      return (await this.check(byPerson)) && allowed && this.read(byPerson);
+    };
+    // A read that is already under way may have missed what the caller asks about, so only a waiting one is shared.
+    if (byPerson) return this.enqueue(visit);
+    return (this.waitingRead ??= this.enqueue(visit));
+  }
+
+  /** Free. True if the car is online. */
+  async isOnline(): Promise<boolean> {
+    if (this.now() - this.reader.checkedAt >= REOPEN_MS)
+      await this.enqueue(() => this.check(false));
+    return this.car.snapshot.presence === "online";
+  }
+
+  /** Something has probably changed. */
+  stir(): void {
+    const at = this.now() + SETTLE_MS;
+    this.stirredAt = at;
+    this.reader.retryNow();
+    this.owe("check", at);
+    this.owe("polledRead", at);
+  }
+
+  appoint(name: string, at: number | null): void {
+    if (at === null) this.appointments.delete(name);
+    else this.appointments.set(name, at);
+    this.replan();
+  }
+
+  watch(watcher: string, until: number): void {
+    if (this.watchers.note(watcher, until, this.now())) {
+      this.reader.retryNow();
+      this.owe("check", this.reader.checkedAt + REOPEN_MS);
+    }
+    this.replan();
+  }
+
+  changed({ source, before, after, now }: Change): void {
+    const online = after.presence === "online";
+    if (!online && before.presence === "online") this.stream.end();
+    if (isInGear(before) && after.gear === "P" && source === "poll")
+      this.stirredAt = now;
+    if (online && before.presence !== "online" && source === "status") {
+      const streams = this.stream.expected && !isUnderWay(after);
+      this.owe("polledRead", now + (streams ? STREAM_START_MS : 0));
+    }
+    this.replan();
+  }
+
+  /** A car sends all its fields when it connects. Signals that resume without that leave a gap to be read. */
+  streamHeard(how: "connected" | "signals"): void {
+    const resumed = this.stream.state !== "live";
+    this.stream.heard(this.now());
+    if (how === "connected") this.owe("check", this.now());
+    else if (resumed) this.catchUp();
+    this.replan();
+  }
+
+  streamClosed(by: "car" | "broker"): void {
+    if (this.stream.state !== "live") return;
+    this.stream.hungUp();
+    if (by === "broker" || isUnderWay(this.car.snapshot)) this.streamEnded();
+    this.owe("check", this.now());
+  }
+
+  owe(call: keyof Poller["owed"], at: number): void {
+    this.owed[call] = Math.min(this.owed[call], at);
+    this.replan();
+  }
+
+  /** Sets the timer for the next visit, and says in the snapshot why data has its age. */
+  replan(): void {
+    if (this.stopped || this.visitsUnderWay > 0) return;
+    if (readersOf(this.car.links).length === 0) return;
+    const { clock, fleet } = this.services;
+    const { vin, snapshot } = this.car;
+    const { feed, budgetDelayed, ...plan } = this.plan();
+    const at = Math.min(this.visitAt(plan), this.stream.expiresAt(snapshot));
+    // A timer that comes too early finds nothing due. That is cheaper than moving it with every signal.
+    if (at < (this.timer?.at ?? Infinity)) {
+      this.timer?.cancel();
+      const delay = Math.max(0, at - this.now());
+      this.timer = { at, cancel: clock.after(delay, () => this.tick()) };
+    }
+    // Until the first check, a stored reason is better than none.
+    if (this.reader.checkedAt === -Infinity) return;
+    const feedProblem = this.reader.problem;
+    if (
+      feed !== snapshot.feed ||
+      feedProblem !== snapshot.feedProblem ||
+      budgetDelayed !== snapshot.budgetDelayed
+    )
+      this.announce(() =>
+        fleet.report(vin, {
+          source: "status",
+          reading: { feed, feedProblem, budgetDelayed },
+        }),
+      );
+  }
+
+  private announcing = false;
+
+  /** One report at a time. A stored one leads to another `replan`, which mends anything that changed meanwhile. */
+  private announce(report: () => Promise<boolean>): void {
+    if (this.announcing) return;
+    this.announcing = true;
+    this.services.clock.run(async () => {
+      const stored = await report().finally(() => (this.announcing = false));
+      if (stored) this.replan();
+    });
+  }
+
+  private now(): number {
+    return this.services.clock.now();
+  }
+
+  private plan(): Plan {
+    const { read, polledRead } = this.owed;
+    const stream = this.stream.state;
+    const plan = planPolls({
+      snapshot: this.car.snapshot,
+      checkedAt: this.reader.checkedAt,
+      readAt: this.reader.readAt,
+      watchedSince: this.watchers.since(this.now()),
+      stirredAt: this.stirredAt,
+      stream,
+      readOwedAt: stream === "live" ? read : Math.min(read, polledRead),
+      needs: this.needs,
+      pace: this.services.paceOf(this.car.vin),
+      asleepCheckMs: this.services.asleepCheckMs,
+    });
+    const retryAt = this.reader.retryAt("read") ?? -Infinity;
+    return { ...plan, readAt: Math.max(plan.readAt, retryAt) };
+  }
+
+  private visitAt({
+    checkAt,
+    readAt,
+  }: Pick<Plan, "checkAt" | "readAt">): number {
+    const planned = Math.min(
+      checkAt,
+      readAt,
+      this.owed.check,
+      ...this.appointments.values(),
+    );
+    return Math.max(this.reader.retryAt("check") ?? planned, this.notBefore);
+  }
+
+  private async tick(): Promise<void> {
+    this.timer = undefined;
+    if (this.stream.expiresAt(this.car.snapshot) <= this.now()) {
+      this.streamEnded();
+      this.owe("check", this.now());
+    }
+    if (this.visitsUnderWay > 0) return;
+    if (this.visitAt(this.plan()) > this.now()) return this.replan();
+    await this.enqueue(() =>
+      this.services.limit(async () => {
+        if (this.stopped || !(await this.check(false))) return;
+        if (this.plan().readAt <= this.now()) await this.read(false);
+      }),
+    );
+  }
+
+  private async enqueue<Result>(visit: () => Promise<Result>): Promise<Result> {
+    this.visitsUnderWay++;
+    const result = this.visits.then(visit);
+    this.visits = result.catch(() => {});
+    try {
+      return await result;
+    } finally {
+      this.visitsUnderWay--;
+      this.replan();
+      if (!this.stopped) this.services.visited(this.car);
+    }
+  }
+
+  private async check(byPerson: boolean): Promise<boolean> {
+    const now = this.now();
+    if (this.owed.check <= now) this.owed.check = Infinity;
+    for (const [name, at] of this.appointments) {
+      if (at > now) continue;
+      this.appointments.delete(name);
+      this.owe("polledRead", now);
+    }
+    const online = await this.reader.check(byPerson);
+    if (this.car.snapshot.presence !== "online" || this.stream.state === "live")
+      this.owed.polledRead = Infinity;
+    if (this.car.snapshot.presence !== "online" && this.car.stampedAt !== null)
+      this.owed.read = Infinity;
+    return online;
+  }
+
+  private async read(byPerson: boolean): Promise<boolean> {
+    const { read, polledRead } = this.owed;
+    // What comes to be owed during the call may have happened after the car answered.
+    Object.assign(this.owed, { read: Infinity, polledRead: Infinity });
+    const stored = await this.reader.read(byPerson);
+    if (!stored) {
+      this.owe("read", read);
+      this.owe("polledRead", polledRead);
+    }
+    return stored;
+  }
+
+  private isCurrent({ maxAgeMs = 0, trustStream }: ReadOptions): boolean {
+    const { at } = this.car.snapshot;
+    if (at !== null && this.now() - Date.parse(at) < maxAgeMs) return true;
+    const whole = this.stream.state === "live" && this.owed.read === Infinity;
+    return trustStream === true && whole;
+  }
+
+  private streamEnded(): void {
+    this.stream.end();
+    this.catchUp();
+  }
+
+  /** At most once per rest for a parked car, or a stream that comes and goes would keep it awake. */
+  private catchUp(): void {
+    const now = this.now();
+    if (!isUnderWay(this.car.snapshot) && now - this.caughtUpAt < REST_MS)
+      return;
+    this.caughtUpAt = now;
+    this.owe("read", now);
+  }
+}
