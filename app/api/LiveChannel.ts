@@ -25,6 +25,7 @@ type Timer = ReturnType<typeof setTimeout>;
 export class LiveChannel {
   private socket: WebSocket | null = null;
   private failures = 0;
+  private heardAt = 0;
   private nextStep?: Timer;
   private deadline?: Timer;
 
@@ -32,10 +33,18 @@ export class LiveChannel {
     this.connect();
   }
 
+  /** A suspended app's socket still looks open when the app returns. */
+  get isCurrent(): boolean {
+    return (
+      this.socket?.readyState === WebSocket.OPEN &&
+      Date.now() - this.heardAt < WATCH_REPEAT_MS + ANSWER_TIMEOUT_MS
+    );
+  }
+
   /** Tells the server what is watched now, or reconnects without waiting for the back-off. */
   nudge(): void {
-    if (this.socket === null) this.connect();
-    else if (this.socket.readyState === WebSocket.OPEN) this.beat();
+    if (this.isCurrent) this.beat();
+    else this.connect();
   }
 
   /** For a change of network, which leaves a socket open but dead. */
@@ -64,6 +73,7 @@ export class LiveChannel {
     };
     this.socket.onmessage = ({ data }) => {
       this.stopWaiting();
+      this.heardAt = Date.now();
       if (!answered) {
         answered = true;
         this.failures = 0;

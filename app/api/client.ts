@@ -43,7 +43,8 @@ async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     return response.data;
   }
   const error = refusal(response);
-  if (error.code === "unauthorized" && token === useSession.getState().token) {
+  const stillInUse = token !== null && token === useSession.getState().token;
+  if (error.code === "unauthorized" && stillInUse) {
     await storeCredentials({ serverUrl, token: null });
   }
   throw error;

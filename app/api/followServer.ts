@@ -5,7 +5,7 @@ import { LiveChannel } from "./LiveChannel";
 import { emitLiveMessage, emitResync } from "./liveMessages";
 import { snapshotKey } from "./queries";
 import { invalidatePath, queryClient } from "./queryClient";
-import { noteAnswer, useReach } from "./reach";
+import { noteAnswer, noteDoubt, useReach } from "./reach";
 import { useSession } from "./session";
 
 function receive(message: LiveMessage): void {
@@ -55,7 +55,10 @@ export function followServer(serverUrl: string, token: string): () => void {
   });
 
   const subscriptions = [
-    focusManager.subscribe(() => channel.nudge()),
+    focusManager.subscribe(() => {
+      if (focusManager.isFocused() && !channel.isCurrent) noteDoubt();
+      channel.nudge();
+    }),
     onlineManager.subscribe(() => channel.reconnect()),
     useSession.subscribe(({ activeVehicleId }, before) => {
       if (activeVehicleId !== before.activeVehicleId) channel.nudge();

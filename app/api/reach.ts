@@ -12,6 +12,13 @@ export function noteAnswer(): void {
   useReach.setState({ reach: "online" });
 }
 
+/** The last answer is too old to go by. A known outage stays until the server answers. */
+export function noteDoubt(): void {
+  useReach.setState(({ reach }) => ({
+    reach: reach === "online" ? "connecting" : reach,
+  }));
+}
+
 export function noteSilence(): Outage {
   const reach = onlineManager.isOnline() ? "server_unreachable" : "offline";
   useReach.setState({ reach });

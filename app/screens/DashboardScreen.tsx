@@ -12,7 +12,7 @@ import { Screen } from "components/kit/Screen";
 import { SettingsButton } from "components/settings/SettingsButton";
 import { ConnectionBanner } from "components/vehicle/ConnectionBanner";
 import { AccountProblem } from "components/welcome/AccountProblem";
-import { SimulatedNotice } from "components/welcome/SimulatedNotice";
+
 import { useVehicle } from "hooks/useVehicle";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -29,7 +29,7 @@ export function DashboardScreen(): ReactElement {
       onRefresh={() => invalidatePath("/vehicles")}
       testID="dashboard"
     >
-      <AccountProblem />
+      <AccountProblem dismissible />
       <ConnectionBanner />
       <BudgetNotice />
       <StatusLine />
@@ -41,7 +41,6 @@ export function DashboardScreen(): ReactElement {
         <MiniMap />
       </View>
       <Tiles />
-      <SimulatedNotice />
     </Screen>
   );
 }

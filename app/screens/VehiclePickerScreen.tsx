@@ -15,6 +15,7 @@ import { errorText } from "i18n/errorText";
 import type { ScreenProps } from "navigation/routes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { linkAccount } from "utils/linkAccount";
 
 export function VehiclePickerScreen({
@@ -41,7 +42,7 @@ export function VehiclePickerScreen({
       onRefresh={() => refresh.mutateAsync().catch(() => undefined)}
       testID="vehicle-picker"
     >
-      <AccountProblem />
+      <AccountProblem dismissible />
       {refresh.error && (
         <Banner tone="danger" message={errorText(refresh.error)} />
       )}
@@ -59,13 +60,16 @@ export function VehiclePickerScreen({
         testID="link-account"
       />
       <SimulatedNotice />
-      <Button
-        variant="quiet"
-        label={t("shell.picker.refresh")}
-        busy={refresh.isPending}
-        onPress={() => refresh.mutate()}
-        testID="refresh-vehicles"
-      />
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === "web" && (
+        <Button
+          variant="quiet"
+          label={t("shell.picker.refresh")}
+          busy={refresh.isPending}
+          onPress={() => refresh.mutate()}
+          testID="refresh-vehicles"
+        />
+      )}
     </Screen>
   );
 }

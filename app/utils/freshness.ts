@@ -9,12 +9,12 @@ type FreshnessFacts = Pick<
   "at" | "state" | "presenceSince" | "feed"
 >;
 
-/** Why the data has its age. Stale data says only how old it is: the car may have moved on. */
+/** Why the data has its age. Data that the server has not just confirmed says only how old it is: the car may have moved on. */
 export function explainFreshness(
   { at, state, presenceSince, feed }: FreshnessFacts,
-  stale: boolean,
+  current: boolean,
 ): Freshness {
-  if (!stale) {
+  if (current) {
     if (state === "asleep" || state === "offline") {
       return { kind: state, since: presenceSince };
     }

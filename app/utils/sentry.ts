@@ -3,7 +3,7 @@ import { scrub } from "./crashScrub";
 
 export { captureException } from "@sentry/react-native";
 
-/** Loaded only by a build that has a DSN. A report that cannot be sent is dropped. */
+/** Loaded only by a build that has a DSN. The user never hears of a report, sent or not. */
 export function startSentry(dsn: string): void {
   init({
     dsn,

@@ -1,4 +1,5 @@
 import type { ServerInfo } from "@companion/core/account";
+import { ApiError, isApiError } from "api/ApiError";
 import { api } from "api/client";
 import { storeCredentials, useSession } from "api/session";
 import {
@@ -47,7 +48,12 @@ async function openSession(path: string, proof: object): Promise<void> {
 
 export function signInWithInvite(): Promise<void> {
   return runAccountStep(() =>
-    openSession("/auth/invite", { invite: typedInvite() }),
+    openSession("/auth/invite", { invite: typedInvite() }).catch((error) => {
+      // Most invites are meant for Apple's sign-in, and the server does not say which kind it was.
+      throw isApiError(error, "invite_invalid")
+        ? new ApiError("invite_not_alone", error.status)
+        : error;
+    }),
   );
 }
 

@@ -1,7 +1,7 @@
 import { BatteryBar } from "components/kit/BatteryBar";
 import { Card } from "components/kit/Card";
-import { Figure } from "components/kit/Figure";
-import { FigureRow } from "components/kit/FigureRow";
+import { Figure, FigureAlignment } from "components/kit/Figure";
+
 import { Txt } from "components/kit/Txt";
 import { useConnection } from "hooks/useConnection";
 import { useFormat } from "hooks/useFormat";
@@ -64,7 +64,8 @@ export function BatteryCard(): ReactElement {
       />
       <ChargeLine />
       <View style={styles.rule} />
-      <FigureRow>
+      {/* Not equal thirds: on a small phone "Unlocked" needs more than a temperature does. */}
+      <View style={styles.levels}>
         <Figure
           label={t("shell.dashboard.doors")}
           value={
@@ -80,12 +81,14 @@ export function BatteryCard(): ReactElement {
           value={format.temperature(car.cabinC)}
           testID="cabin-temperature"
         />
-        <Figure
-          label={t("shell.dashboard.outside")}
-          value={format.temperature(car.outsideC)}
-          testID="outside-temperature"
-        />
-      </FigureRow>
+        <FigureAlignment value="end">
+          <Figure
+            label={t("shell.dashboard.outside")}
+            value={format.temperature(car.outsideC)}
+            testID="outside-temperature"
+          />
+        </FigureAlignment>
+      </View>
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function ChargeLine(): ReactElement | null {
         t("shell.charge.left", { time: format.duration(minutesToFull) }),
     ]
       .filter(Boolean)
-      .join(" · ");
+      .join(t("shell.charge.separator"));
 
   return (
     <View style={styles.line}>

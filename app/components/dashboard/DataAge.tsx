@@ -13,13 +13,13 @@ import { explainFreshness } from "utils/freshness";
 const TIME_ALONE_MS = 18 * HOUR;
 
 /** How old the data is, and why. */
-export function DataAge({ stale }: { stale: boolean }): ReactElement {
+export function DataAge({ current }: { current: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useVehicle();
   const ageSeconds = useSnapshotAge();
   const freshness = useSnapshot((snapshot) =>
-    explainFreshness(snapshot, stale),
+    explainFreshness(snapshot, current),
   );
 
   const lines: string[] = [];

@@ -1,6 +1,8 @@
 import { WakeButton } from "components/commands/WakeButton";
+import { Badge } from "components/kit/Badge";
 import { Txt } from "components/kit/Txt";
 import { useConnection } from "hooks/useConnection";
+import { useServerInfo } from "hooks/useServerInfo";
 import { useSnapshot } from "hooks/useSnapshot";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,9 +16,11 @@ export function StatusLine(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const state = useSnapshot((snapshot) => snapshot.state);
-  const { stale } = useConnection();
+  const { stale, online } = useConnection();
+  const current = online && !stale;
+  const simulated = useServerInfo().data?.simulated;
   const awake =
-    !stale &&
+    current &&
     (state === "online" || state === "driving" || state === "charging");
 
   return (
@@ -31,8 +35,15 @@ export function StatusLine(): ReactElement {
           >
             {t(`shell.state.${state ?? "unknown"}`)}
           </Txt>
+          {simulated && (
+            <Badge
+              tone="muted"
+              label={t("shell.simulated")}
+              testID="simulated"
+            />
+          )}
         </View>
-        <DataAge stale={stale} />
+        <DataAge current={current} />
       </View>
       <WakeButton />
     </View>
@@ -47,7 +58,12 @@ const useStyles = themedStyles((palette) => ({
     gap: space.m,
   },
   text: { flexGrow: 1, flexBasis: 180, gap: 2 },
-  state: { flexDirection: "row", alignItems: "center", gap: space.s },
+  state: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.s,
+  },
   dot: {
     width: DOT,
     height: DOT,

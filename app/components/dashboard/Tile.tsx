@@ -1,3 +1,4 @@
+import { UNREAD_CAP } from "@companion/core/alert";
 import { Icon, type Glyph } from "components/kit/Icon";
 import { Touchable } from "components/kit/Touchable";
 import { Txt } from "components/kit/Txt";
@@ -53,7 +54,9 @@ export function Tile({
             align="center"
             testID="unread-alerts"
           >
-            {format.number(unread)}
+            {unread < UNREAD_CAP
+              ? format.number(unread)
+              : `${format.number(UNREAD_CAP - 1)}+`}
           </Txt>
         </View>
       )}

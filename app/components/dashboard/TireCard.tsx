@@ -1,3 +1,4 @@
+import type { AlertRule } from "@companion/core/alertRule";
 import { tires, type Tire } from "@companion/core/snapshot";
 import { Card } from "components/kit/Card";
 import { Directed } from "components/kit/Directed";
@@ -16,9 +17,7 @@ export function TireCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const pressures = useSnapshot((snapshot) => snapshot.tirePressureBar);
-  const rules = useApi<{ type: string; threshold: number | null }[]>(
-    useVehiclePath("/rules"),
-  ).data;
+  const rules = useApi<AlertRule[]>(useVehiclePath("/rules")).data;
   // "Low" means what the user has set for the alert, so that the two never disagree.
   const lowBelow =
     rules?.find(({ type }) => type === "tirePressure")?.threshold ?? 0;

@@ -4,12 +4,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { showProblem, useAccountActivity } from "utils/accountActivity";
 
-/** How the last sign-in, link or change of server went wrong. `except`: codes that a field shows. */
+interface Props {
+  /** Codes that a field shows beside itself. */
+  except?: string[];
+  /** For screens where no next try would clear it. */
+  dismissible?: boolean;
+}
+
+/** How the last sign-in, link or change of server went wrong. */
 export function AccountProblem({
   except = [],
-}: {
-  except?: string[];
-}): ReactElement | null {
+  dismissible,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const problem = useAccountActivity((activity) => activity.problem);
   if (problem === null || except.includes(problem)) return null;
@@ -17,7 +23,11 @@ export function AccountProblem({
     <Banner
       tone={problem === "link_cancelled" ? "muted" : "danger"}
       message={errorText(problem)}
-      action={{ label: t("common.close"), onPress: () => showProblem(null) }}
+      action={
+        dismissible
+          ? { label: t("common.close"), onPress: () => showProblem(null) }
+          : undefined
+      }
       testID="account-problem"
     />
   );

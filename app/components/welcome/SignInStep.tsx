@@ -16,7 +16,11 @@ import { LanguageButton } from "./LanguageButton";
 import { SimulatedNotice } from "./SimulatedNotice";
 import { WelcomeLayout } from "./WelcomeLayout";
 
-const INVITE_PROBLEMS = ["invite_required", "invite_invalid"];
+const INVITE_PROBLEMS = [
+  "invite_required",
+  "invite_invalid",
+  "invite_not_alone",
+];
 
 export function SignInStep({
   onChangeServer,
