@@ -1,5 +1,8 @@
+import { usageSchema } from "@companion/core/usage";
 import type { Services } from "../services";
 import { Budget } from "./budget";
+import { sleepRecorder } from "./sleeps";
+import { readUsage } from "./usage";
 
 declare module "../services" {
   interface Services {
@@ -17,6 +20,12 @@ export async function installBudget(services: Services): Promise<void> {
     budget.count(vin, { [itemOf[category]]: 1 }),
   );
   fleet.on("released", () => budget.syncSoon());
+  fleet.observe(sleepRecorder);
+  http.get(
+    "/vehicles/:id/usage",
+    { schema: { response: { 200: usageSchema } } },
+    ({ link }) => readUsage(services, link),
+  );
   http.addHook("onClose", () =>
     budget
       .sync()

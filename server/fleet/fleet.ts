@@ -182,9 +182,10 @@ export class Fleet {
   }
 
   private regroup(): Promise<void> {
+    // At once: by its turn the cars may be ours again, and changed by another server meanwhile.
+    for (const vin of this.held.keys())
+      if (!this.cluster.owns(vin)) this.release(vin);
     return this.turns.take("regroup", async () => {
-      for (const vin of this.held.keys())
-        if (!this.cluster.owns(vin)) this.release(vin);
       const rows = await this.db.selectFrom("cars").select("vin").execute();
       const missing = rows
         .map(({ vin }) => vin)
