@@ -23,6 +23,7 @@ import type { SampleRow } from "./tables";
 interface Previous extends Mark {
   counterKWh: number | null;
   pluggedIn: boolean;
+  type: Charge["type"];
 }
 
 export interface ChargeState {
@@ -43,6 +44,8 @@ export interface ChargeStep {
 const LONGEST_PAUSE_MS = 10 * MINUTE;
 const SAMPLE_EVERY_MS = 30 * SECOND;
 const MOVED_KM = 0.5;
+/** A level that falls by more than this has been used, so what follows is another charge. */
+const USED_PCT = 3;
 /** The share of its value that an idle counter can lose to the cabin. */
 const COUNTER_DRIFT = 0.1;
 const SMALLEST_UNSEEN_KWH = 0.5;
@@ -54,6 +57,7 @@ function remember(sighting: Sighting, earlier?: Previous): Previous {
   return {
     ...markOf(sighting, earlier),
     counterKWh: car.chargeCounterKWh ?? earlier?.counterKWh ?? null,
+    type: car.chargerType === "none" ? null : car.chargerType,
     pluggedIn:
       car.chargeState === null ? !!earlier?.pluggedIn : isPluggedIn(car),
   };
@@ -127,6 +131,7 @@ function findUnseen(previous: Previous, sighting: Sighting): Charge[] {
     {
       ...charge,
       maxGapMs: charge.blindMs,
+      type: charge.type ?? (moved ? null : previous.type),
       ...(!isThere && { position: null, firstPct: null, endPct: null }),
     },
   ];
@@ -148,11 +153,12 @@ function whileCharging(
   sighting: Sighting,
 ): Omit<ChargeStep, "state"> & { open: Charge } {
   const { at, car } = sighting;
-  const moved = hasMoved(previous, sighting);
+  const isAnother =
+    hasMoved(previous, sighting) || risePct(previous, sighting) < -USED_PCT;
   const paused = previous.pluggedIn ? recent : undefined;
-  const going = moved ? undefined : (open ?? paused);
+  const going = isAnother ? undefined : (open ?? paused);
   const charge = going ? follow(going, sighting) : begin(previous, sighting);
-  const ended = moved && open ? [open] : [];
+  const ended = isAnother && open ? [open] : [];
   if (charge.sampledAt !== null && at - charge.sampledAt < SAMPLE_EVERY_MS)
     return { open: charge, ended };
   return {
@@ -168,6 +174,7 @@ function whileIdle(
 ): Charge[] {
   if (open) return [close(open, sighting)];
   if (!recent || !sighting.streamed) return findUnseen(previous, sighting);
+  if (Math.abs(risePct(previous, sighting)) > USED_PCT) return [];
   const settled = topUp(recent, sighting);
   const gained = batteryKWh(settled) - batteryKWh(recent);
   if (gained > 0) return [settled];
@@ -197,7 +204,8 @@ export function recordCharge(
     };
   }
   const ended = whileIdle(before, sighting);
-  const recent = ended[0] ?? before.recent;
+  const wasUsed = risePct(before.previous, sighting) < -USED_PCT;
+  const recent = wasUsed ? undefined : (ended[0] ?? before.recent);
   return {
     state: { previous, ...(recent && { recent }) },
     ended: ended.filter(addedAnything),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import { isInGear } from "@companion/core/mergeReading";
 import { HOUR, MINUTE } from "@companion/core/time";
 import {
@@ -140,11 +141,14 @@ function isLate(last: Drive, here: Mark, sighting: Sighting): boolean {
 function settle(last: Drive, here: Mark, sighting: Sighting): TripStep {
   const levelHolds =
     here.at - last.to.at <= LATE_VALUES_MS &&
+    Math.abs((here.pct ?? 0) - (last.to.pct ?? 0)) <= 1 &&
     sighting.car.chargeState !== "charging";
   const { odometerKm, position } = here;
   const to = levelHolds
     ? { ...here, at: last.to.at }
     : { ...last.to, odometerKm, position };
+  if (isDeepStrictEqual(to, last.to))
+    return { state: parked(here, sighting, last) };
   const trail = extend(last, to, false);
   return { ...finish(trail.drive, here, sighting), trail };
 }

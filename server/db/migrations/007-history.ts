@@ -10,7 +10,7 @@ const partOf =
   (column: Column): Column =>
     column.notNull().references(parent).onDelete("cascade");
 
-const indexes = {
+const indexes: Record<string, [table: string, ...columns: string[]]> = {
   tripsByCar: ["trips", "vin", "startAt", "id"],
   tripPathsByCar: ["tripPaths", "vin", "startAt"],
   chargeSessionsByCar: ["chargeSessions", "vin", "startAt", "id"],
