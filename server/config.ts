@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { isIPv6 } from "node:net";
 import { isLoopback } from "@companion/core/address";
 import { z } from "zod";
 import { StartupError } from "./startupError";
@@ -7,8 +8,8 @@ const required = z.string("is missing");
 const file = z.string().refine(existsSync, "names a file that does not exist");
 const port = z.coerce
   .number("must be a port number")
-  .int()
-  .min(0)
+  .int("must be a port number")
+  .min(0, "must be a port number")
   .max(65535, "must be a port number");
 
 const address = z
@@ -49,7 +50,10 @@ export const settingsSchema = z.object({
     .string()
     .regex(/^[0-9a-f]{64}$/i, "must be 64 hexadecimal digits")
     .optional(),
-  WEB_DIR: z.string().optional(),
+  WEB_DIR: z
+    .string()
+    .refine(existsSync, "names a folder that does not exist")
+    .optional(),
   LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
   SIGNUP: oneOf("invite", "open").default("invite"),
   RATE_LIMIT_PER_MINUTE: z.coerce
@@ -130,4 +134,10 @@ export function readSettings<Schema extends z.ZodObject>(
 
 export function readConfig(environment: Environment): Config {
   return readSettings(settingsSchema, environment);
+}
+
+/** Where this machine reaches a server that listens on `host`. */
+export function httpUrl(host: string, port: number): string {
+  if (host === "0.0.0.0" || host === "::") return httpUrl("127.0.0.1", port);
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }

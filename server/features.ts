@@ -3,7 +3,6 @@ import { installAlerts } from "./alerts";
 import { installAnalytics } from "./analytics";
 import { installAutomations } from "./automations";
 import { installBudget } from "./budget";
-import { installCharging } from "./charging";
 import { installCommands } from "./commands";
 import { installSnapshotRoute } from "./fleet/routes";
 import { installHealth } from "./health";
@@ -32,7 +31,6 @@ export const features: ((services: Services) => void | Promise<void>)[] = [
   installPolling,
   installStreaming,
   installCommands,
-  installCharging,
   installSchedules,
   installHistory,
   installAlerts,

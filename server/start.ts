@@ -1,10 +1,10 @@
 import type { AddressInfo } from "node:net";
 import type { Dialect } from "kysely";
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
 import { type Clock, systemClock } from "./clock";
 import { joinCluster } from "./cluster/joinCluster";
 import type { Track } from "./cluster/session";
-import type { Config } from "./config";
+import { type Config, httpUrl } from "./config";
 import { dialectFor } from "./db/dialect";
 import { openDatabase } from "./db/open";
 import { features } from "./features";
@@ -14,6 +14,7 @@ import { createHttp, type Http } from "./http/createHttp";
 import { guardRoutes } from "./http/guard";
 import { SignIns } from "./http/signIns";
 import { Live } from "./live/live";
+import { createLog } from "./log";
 import { Scheduler } from "./scheduler";
 import { type Send, sendOverNetwork } from "./send";
 import type { Services } from "./services";
@@ -55,27 +56,24 @@ async function listen(http: Http, { HOST, PORT }: Config): Promise<void> {
 function localUrl(http: Http, config: Config): string {
   const { address = "127.0.0.1", port = config.PORT } =
     (http.server.address() as AddressInfo | null) ?? {};
-  const host =
-    address === "0.0.0.0" || address === "::" ? "127.0.0.1" : address;
-  return `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
+  return httpUrl(address, port);
 }
 
 export async function startServer(
   config: Config,
   edges: Edges = {},
 ): Promise<RunningServer> {
-  const log = edges.log ?? pino({ level: config.LOG_LEVEL, base: null });
+  const log = edges.log ?? createLog(config.LOG_LEVEL);
   const clock = new Scheduler(edges.clock ?? systemClock, log);
+  // First, so that a refused second server migrates nothing under the first.
+  const cluster = await joinCluster(config, clock, log, edges.track);
   const db = await openDatabase(
     config,
     edges.dialect ?? dialectFor(config, log),
-  );
-  const cluster = await joinCluster(config, clock, log, edges.track).catch(
-    async (error: unknown) => {
-      await db.destroy();
-      throw error;
-    },
-  );
+  ).catch(async (error: unknown) => {
+    await cluster.close();
+    throw error;
+  });
   const http = await createHttp(config, log);
   const signIns = new SignIns(db, clock, cluster);
   const links = new Links(db, cluster);

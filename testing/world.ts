@@ -1,13 +1,15 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { pino } from "pino";
 import { type Environment, readConfig } from "../server/config";
 import { dialectFor } from "../server/db/dialect";
+import { createLog } from "../server/log";
 import { type RunningServer, startServer } from "../server/start";
 import { createSimulator, startBroker } from "../simulator";
 import { Client } from "./client";
 import { freshStorage } from "./storage";
 import { TestClock } from "./testClock";
 import { Traffic } from "./traffic";
+
+type Broker = Awaited<ReturnType<typeof startBroker>>;
 
 export interface WorldOptions {
   /** Default: Monday 4 January 2027, 08:00 in Dubai; or the present, with `flowing`. */
@@ -17,7 +19,7 @@ export interface WorldOptions {
   /** Adds a broker, so that cars which can stream do. */
   streaming?: boolean;
   /** Streams through this broker instead, and closes it in the end. */
-  broker?: Awaited<ReturnType<typeof startBroker>>;
+  broker?: Broker;
   onDisk?: boolean;
   settings?: Environment;
   simulator?: Parameters<typeof createSimulator>[0];
@@ -54,23 +56,24 @@ export async function startWorld(options: WorldOptions = {}) {
       return messagesDue - (received ?? 0);
     },
   );
-  const broker =
+  let broker =
     options.broker ?? (options.streaming ? await startBroker({}) : undefined);
-  if (broker) {
+  function useBroker(next: Broker) {
+    broker = next;
     sim.publish = (topic, payload) => {
       const received = subscription()?.received;
       if (received !== undefined)
         messagesDue = Math.max(messagesDue, received) + 1;
-      broker.publish(topic, payload);
+      next.publish(topic, payload);
     };
   }
+  if (broker) useBroker(broker);
 
   const storage = await freshStorage(options);
   const logs: any[] = [];
-  const log = pino(
-    { level: "info" },
-    { write: (line) => void logs.push(JSON.parse(line)) },
-  );
+  const log = createLog("info", {
+    write: (line) => void logs.push(JSON.parse(line)),
+  });
   const settings: Environment = {
     PORT: "0",
     SIGNUP: "open",
@@ -86,7 +89,11 @@ export async function startWorld(options: WorldOptions = {}) {
   const world = {
     clock,
     sim,
-    broker,
+    get broker() {
+      return broker;
+    },
+    /** Streams through another broker from now on, as after the restart of one. */
+    useBroker,
     settings,
     logs,
     nobody,

@@ -4,7 +4,10 @@ import { version } from "../../package.json";
 import type { Services } from "../services";
 import { APPLE_CALLBACK_PATH } from "./signInRoutes";
 
-export function serverInfo({ config, publicUrl }: Services): ServerInfo {
+export function serverInfo({
+  config,
+  publicUrl,
+}: Pick<Services, "config" | "publicUrl">): ServerInfo {
   const { TESLA_API_URL: apiUrl, APPLE_WEB_CLIENT_ID: clientId } = config;
   const simulated = apiUrl !== undefined && isLoopback(apiUrl);
   const teslaSite = simulated

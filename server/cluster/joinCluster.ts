@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Storage } from "../db/dialect";
 import type { Scheduler } from "../scheduler";
+import { StartupError } from "../startupError";
 import type { Cluster } from "./cluster";
 import { lockSqlite } from "./lockSqlite";
 import { loneServer } from "./loneServer";
@@ -23,6 +24,10 @@ export async function joinCluster(
     log,
     track,
   );
-  await cluster.run();
+  await cluster.join().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `DATABASE_URL: PostgreSQL 14 or later must answer there (${message || code})`,
+    );
+  });
   return cluster;
 }

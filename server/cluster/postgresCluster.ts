@@ -4,7 +4,7 @@ import { SECOND } from "@companion/core/time";
 import type { Logger } from "pino";
 import type { Cluster, Topics } from "./cluster";
 import { Session, SESSION_TIMEOUT_MS, type Track } from "./session";
-import { claim, giveUp, join, lockSpace, shardOf, survey } from "./shards";
+import { claim, enrol, giveUp, lockSpace, shardOf, survey } from "./shards";
 
 const CHANNEL = "companion";
 const HEARTBEAT_MS = 2 * SECOND;
@@ -81,35 +81,54 @@ export class PostgresCluster implements Cluster {
     });
   }
 
-  /** Joins, takes a share of the cars, and keeps doing both until closed. */
-  async run(): Promise<void> {
-    try {
-      this.session ??= await this.connect();
-      await this.balance(this.session);
-      this.flush();
-    } catch (err) {
-      if (!this.closed)
-        this.log.warn(
-          { err },
-          "the database is out of reach; this server holds no cars until it is back",
-        );
-    }
-    if (this.closed) await this.session?.end();
-    else this.heartbeat = setTimeout(() => void this.run(), HEARTBEAT_MS);
+  /** Takes a share of the cars, and keeps it fair until closed. */
+  async join(): Promise<void> {
+    await this.beat();
+    this.keepBeating(true);
   }
 
   async close(): Promise<void> {
     this.closed = true;
     clearTimeout(this.heartbeat);
+    await this.flush();
     await this.session?.end();
   }
 
+  private keepBeating(wasWell: boolean): void {
+    if (this.closed) return void this.session?.end();
+    const failed = (err: unknown): void => {
+      if (wasWell && !this.closed)
+        this.log.warn(
+          { err },
+          "the database is out of reach; this server holds no cars until it is back",
+        );
+      this.keepBeating(false);
+    };
+    this.heartbeat = setTimeout(
+      () => this.beat().then(() => this.keepBeating(true), failed),
+      HEARTBEAT_MS,
+    );
+  }
+
+  private async beat(): Promise<void> {
+    if (this.hasLapsed()) await this.session?.end();
+    this.session ??= await this.connect();
+    await this.balance(this.session);
+    await this.flush();
+  }
+
+  /** Another server may have had the cars meanwhile, so they are all dropped, and read anew when won again. */
+  private hasLapsed(): boolean {
+    return this.shards.size > 0 && performance.now() >= this.leaseEnd;
+  }
+
   private async connect(): Promise<Session> {
-    const session = new Session(
+    const session: Session = new Session(
       this.connectionString,
       this.track,
       (notice) => this.hear(notice),
       () => {
+        if (this.session !== session) return;
         this.session = undefined;
         this.shards.clear();
         this.leaving = [];
@@ -118,7 +137,7 @@ export class PostgresCluster implements Cluster {
       },
     );
     await session.open(CHANNEL);
-    await join(session);
+    await enrol(session);
     return session;
   }
 
@@ -128,14 +147,14 @@ export class PostgresCluster implements Cluster {
     const { share, free } = await survey(session);
     const wanted = free.slice(0, Math.max(0, share - this.shards.size));
     const won = wanted.length > 0 ? await claim(session, wanted) : [];
-    if (!session.alive) return;
+    if (!session.alive || this.hasLapsed()) return session.end();
 
     this.leaving = [...this.shards].slice(share);
     for (const shard of this.leaving) this.shards.delete(shard);
     for (const shard of won) this.shards.add(shard);
-    const lapsed = performance.now() >= this.leaseEnd;
+    const missedNotices = this.leaseEnd === 0;
     this.leaseEnd = asked + LEASE_MS;
-    if (lapsed || won.length > 0 || this.leaving.length > 0)
+    if (missedNotices || won.length > 0 || this.leaving.length > 0)
       this.local.publish("regrouped", {});
   }
 
@@ -148,10 +167,10 @@ export class PostgresCluster implements Cluster {
     if (from !== this.id) this.local.publish(topic, message);
   }
 
-  private flush(): void {
+  private async flush(): Promise<void> {
     if (!this.session || this.unsent.length === 0) return;
     const notices = this.unsent.splice(0);
-    this.session
+    await this.session
       .query("select pg_notify($1, notice) from unnest($2::text[]) as notice", [
         CHANNEL,
         notices,

@@ -15,7 +15,7 @@ export function shardOf(key: string): number {
   return crc32(key) % SHARD_COUNT;
 }
 
-export async function join(session: Session): Promise<void> {
+export async function enrol(session: Session): Promise<void> {
   await session.query("select pg_advisory_lock_shared($1, 0)", [
     lockSpace.member,
   ]);

@@ -60,6 +60,9 @@ function postgres(connectionString: string, log: Logger): Dialect {
       const pool = new pg.Pool({
         connectionString,
         connectionTimeoutMillis: 5000,
+        keepAlive: true,
+        // A frozen server's row locks would hold up the one that takes over its cars.
+        idle_in_transaction_session_timeout: 15_000,
       });
       pool.on("error", (err) => log.warn({ err }, "database connection lost"));
       // A connection that drops between two queries of a transaction would otherwise end the process.

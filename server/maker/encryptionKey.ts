@@ -1,31 +1,16 @@
 import { createHmac, randomBytes } from "node:crypto";
-import {
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from "node:fs";
-import { dirname, join } from "node:path";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import type { Config } from "../config";
 import type { Services } from "../services";
 import { StartupError } from "../startupError";
+import { writePrivately } from "../writePrivately";
 
 const KEY_BYTES = 32;
 const purpose = "tesla tokens";
 
 export function keyFile({ DATA_DIR }: Pick<Config, "DATA_DIR">): string {
   return join(DATA_DIR, "encryption.key");
-}
-
-function generateKey(file: string): void {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  // Renamed into place, so that a crash cannot leave half a key.
-  writeFileSync(`${file}.new`, randomBytes(KEY_BYTES).toString("hex"), {
-    mode: 0o600,
-    flush: true,
-  });
-  renameSync(`${file}.new`, file);
 }
 
 /** The key of this database's tokens. Running with another one would ask every user to link again. */
@@ -46,7 +31,7 @@ export function loadEncryptionKey({
         throw new StartupError(
           `ENCRYPTION_KEY is not set and ${file} is missing: this database needs the key that it was first started with`,
         );
-      generateKey(file);
+      writePrivately(file, randomBytes(KEY_BYTES).toString("hex"));
     }
     const key = Buffer.from(
       config.ENCRYPTION_KEY ?? readFileSync(file, "utf8").trim(),

@@ -9,7 +9,7 @@ import { isTeslaError, TeslaError } from "./errors";
 import { exchange } from "./exchange";
 import { Holds } from "./holds";
 import { regionUrlOfCode, regionUrls } from "./regions";
-import { type Block, listOf } from "./wire";
+import { type Block, blockOf, listOf, textOf } from "./wire";
 
 const TOKEN_TIMEOUT_MS = 15 * SECOND;
 const requestedScopes = ["openid", "offline_access", ...vehicleScopes];
@@ -100,20 +100,30 @@ export class TeslaAuth {
 
   /** Tesla fetches the public key from `domain` during this call. */
   async registerPartner(domain: string, apiUrl: string): Promise<void> {
+    await this.call(
+      `${apiUrl}/api/1/partner_accounts`,
+      { ...(await this.asPartner(apiUrl)), "content-type": "application/json" },
+      JSON.stringify({ domain }),
+    );
+  }
+
+  /** The key that a region holds for `domain`, as an uncompressed point in hex. */
+  async registeredKey(domain: string, apiUrl: string): Promise<string | null> {
+    const { response } = await this.call(
+      `${apiUrl}/api/1/partner_accounts/public_key?domain=${domain}`,
+      await this.asPartner(apiUrl),
+    );
+    return textOf(blockOf(response).public_key);
+  }
+
+  private async asPartner(apiUrl: string): Promise<{ authorization: string }> {
     const partner = await this.requestToken("app_refused", {
       grant_type: "client_credentials",
       client_secret: this.options.clientSecret,
       audience: apiUrl,
       scope: ["openid", ...vehicleScopes].join(" "),
     });
-    await this.post(
-      `${apiUrl}/api/1/partner_accounts`,
-      JSON.stringify({ domain }),
-      {
-        authorization: `Bearer ${partner.access_token}`,
-        "content-type": "application/json",
-      },
-    );
+    return { authorization: `Bearer ${partner.access_token}` };
   }
 
   private grantOf(reply: AccessReply, refreshToken: string): Grant {
@@ -135,9 +145,11 @@ export class TeslaAuth {
     this.holds.check(tokenUrl, true);
     try {
       const reply = accessReplySchema.safeParse(
-        await this.post(tokenUrl, form.toString(), {
-          "content-type": "application/x-www-form-urlencoded",
-        }),
+        await this.call(
+          tokenUrl,
+          { "content-type": "application/x-www-form-urlencoded" },
+          form.toString(),
+        ),
       );
       if (reply.success) return reply.data;
       throw new TeslaError("server_fault", "Tesla's token cannot be read");
@@ -157,14 +169,14 @@ export class TeslaAuth {
     }
   }
 
-  private async post(
+  private async call(
     url: string,
-    body: string,
     headers: Record<string, string>,
+    body?: string,
   ): Promise<Block> {
     const reply = await exchange(this.options, {
       url,
-      method: "POST",
+      method: body === undefined ? "GET" : "POST",
       headers,
       body,
       timeoutMs: TOKEN_TIMEOUT_MS,
