@@ -1,5 +1,6 @@
 import type { CommandLog } from "@companion/core/command";
 import { MINUTE, SECOND } from "@companion/core/time";
+import { ApiError } from "./ApiError";
 import { api } from "./client";
 import { onLiveMessage } from "./liveMessages";
 
@@ -7,6 +8,21 @@ import { onLiveMessage } from "./liveMessages";
 const POLL_MS = 2 * SECOND;
 /** The server ends every command sooner than this. */
 const GIVE_UP_MS = 2 * MINUTE;
+
+const LONGEST_TURN_MS = 10 * SECOND;
+
+let lastPost: Promise<unknown> = Promise.resolve();
+
+/** On a slow network an older value could overtake a newer one. A tap that has waited long is dropped, never sent late. */
+function inTurn(post: () => Promise<CommandLog>): Promise<CommandLog> {
+  const dropAt = Date.now() + LONGEST_TURN_MS;
+  const reply = lastPost.then(() => {
+    if (Date.now() > dropAt) throw new ApiError("expired", 408);
+    return post();
+  });
+  lastPost = reply.catch(() => {});
+  return reply;
+}
 
 /**
  * Posts a command once, and follows its row to the end. Throws if the post fails.
@@ -34,9 +50,11 @@ export async function postCommand(
   );
   let poll: ReturnType<typeof setInterval> | undefined;
   try {
-    const accepted = await (request.command === "wake_up"
-      ? api.post<CommandLog>(`${car}/wake`, {}, headers)
-      : api.post<CommandLog>(`${car}/commands`, request, headers));
+    const accepted = await inTurn(() =>
+      request.command === "wake_up"
+        ? api.post<CommandLog>(`${car}/wake`, {}, headers)
+        : api.post<CommandLog>(`${car}/commands`, request, headers),
+    );
     const giveUpAt = Date.now() + GIVE_UP_MS;
     return await new Promise((resolve) => {
       nudge = () => {

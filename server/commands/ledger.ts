@@ -123,12 +123,13 @@ export class Ledger {
 
   /** After an unknown outcome, the value from before it is a guess. */
   async forgetEffect({ vin, command, params }: CommandRow): Promise<void> {
-    const { fleet } = this.services;
+    const { fleet, polling } = this.services;
     const car = fleet.car(vin);
     const effect =
       car && catalogue[command].shows?.(JSON.parse(params), car.snapshot);
     if (effect)
       await fleet.report(vin, { source: "command", reading: blanked(effect) });
+    polling.checkSoon(vin);
   }
 
   private announce(row: CommandRow): void {

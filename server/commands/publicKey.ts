@@ -4,6 +4,9 @@ import { notFound } from "../http/errors";
 import type { Services } from "../services";
 import { StartupError } from "../startupError";
 
+export const PUBLIC_KEY_PATH =
+  "/.well-known/appspecific/com.tesla.3p.public-key.pem";
+
 /** Exported anew, so that a private key named here by mistake still never leaves the server. */
 function readPublicKey(file: string): string {
   try {
@@ -23,7 +26,7 @@ export function installPublicKey({ http, config }: Services): void {
   const pem =
     config.TESLA_PUBLIC_KEY_FILE && readPublicKey(config.TESLA_PUBLIC_KEY_FILE);
   http.get(
-    "/.well-known/appspecific/com.tesla.3p.public-key.pem",
+    PUBLIC_KEY_PATH,
     { config: { open: true }, schema: { hide: true } },
     (_request, reply) => {
       if (!pem) throw notFound("public key: TESLA_PUBLIC_KEY_FILE is not set");

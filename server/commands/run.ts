@@ -136,17 +136,15 @@ export class CommandRun {
     step: Step,
     mayResend = !catalogue[step.command].once,
   ): Promise<Ending> {
-    const { verifies, setting, toggles } = catalogue[step.command];
+    const { verifies } = catalogue[step.command];
     const answer = await this.send(step);
     if (answer.result === "refused")
       throw new CommandFailure("refused", { refusal: answer.refusal });
     if (answer.result === "not_permitted" || answer.result === "not_available")
       throw new CommandFailure(answer.result);
     const ending = { alreadySo: toFlag(answer.result === "already_so") };
-    if (answer.result !== "lost" && !verifies) {
-      if (!step.effect && (setting || toggles)) await this.line.read();
+    if (answer.result !== "lost" && !verifies)
       return this.confirm(step, ending);
-    }
 
     this.inDoubt = true;
     const shown = step.effect && (await this.readBack(step.effect));
@@ -165,9 +163,11 @@ export class CommandRun {
   }
 
   private async confirm({ effect }: Step, ending: Ending): Promise<Ending> {
+    const { fleet, clock, polling } = this.tools.services;
+    // A command can change more than the catalogue knows of.
+    polling.checkSoon(this.job.row.vin);
     // "Already so" does not say which phase of charging the car is in.
     if (!effect || (ending.alreadySo && effect.chargePhase)) return ending;
-    const { fleet, clock } = this.tools.services;
     // The stamp keeps a poll that was already under way from undoing this.
     await fleet.report(this.job.row.vin, {
       source: "command",

@@ -38,14 +38,12 @@ export function CabinPicture({
     ...seatHeat,
     wheelHeatOn,
   }));
-  const fittedRows = rows
-    .slice(0, thirdRowSeats ? 3 : 2)
-    .filter(
-      ([seat]) =>
-        barOf("remote_seat_heater_request", {
-          seat_position: heatedSeats[seat!],
-        }) !== "not_available",
-    );
+  const fittedRows = rows.slice(0, thirdRowSeats ? 3 : 2).filter(
+    ([seat]) =>
+      barOf("remote_seat_heater_request", {
+        seat_position: heatedSeats[seat!],
+      }) !== "not_available",
+  );
   const wheelState =
     heat.wheelHeatOn === null ? "unknown" : heat.wheelHeatOn ? "on" : "off";
 

@@ -37,7 +37,7 @@ export function LockCard(): ReactElement {
         <View style={styles.fill}>
           <Txt
             variant={locked === null ? "heading" : "title"}
-            testID="lock-state"
+            testID="controls-lock-state"
           >
             {t(`commands.states.${locked === null ? "lockUnknown" : known}`)}
           </Txt>
