@@ -35,10 +35,14 @@ export function useParkingDraft(spot?: ParkingSpot): ParkingDraft {
   );
 
   const unsaved = useRef<string[]>([]);
-  useEffect(
-    () => () => void removePhotos(vehicleId, unsaved.current),
-    [vehicleId],
-  );
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      void removePhotos(vehicleId, unsaved.current);
+    };
+  }, [vehicleId]);
 
   async function keepOnly(kept: string[]): Promise<void> {
     const all = [...photos, ...unsaved.current];
@@ -65,6 +69,7 @@ export function useParkingDraft(spot?: ParkingSpot): ParkingDraft {
     draft,
     change: (values) => setChanges((before) => ({ ...before, ...values })),
     attach(name) {
+      if (!isOpen.current) return void removePhotos(vehicleId, [name]);
       unsaved.current.push(name);
       setChanges((before) => ({
         ...before,

@@ -44,8 +44,8 @@ export interface ChargeStep {
 const LONGEST_PAUSE_MS = 10 * MINUTE;
 const SAMPLE_EVERY_MS = 30 * SECOND;
 const MOVED_KM = 0.5;
-/** A level that falls by more than this has been used, so what follows is another charge. */
-const USED_PCT = 3;
+/** A level that has moved by more than this since a charge stopped belongs to what came after it. */
+const LEVEL_JUMP_PCT = 3;
 /** The share of its value that an idle counter can lose to the cabin. */
 const COUNTER_DRIFT = 0.1;
 const SMALLEST_UNSEEN_KWH = 0.5;
@@ -154,7 +154,8 @@ function whileCharging(
 ): Omit<ChargeStep, "state"> & { open: Charge } {
   const { at, car } = sighting;
   const isAnother =
-    hasMoved(previous, sighting) || risePct(previous, sighting) < -USED_PCT;
+    hasMoved(previous, sighting) ||
+    risePct(previous, sighting) < -LEVEL_JUMP_PCT;
   const paused = previous.pluggedIn ? recent : undefined;
   const going = isAnother ? undefined : (open ?? paused);
   const charge = going ? follow(going, sighting) : begin(previous, sighting);
@@ -173,8 +174,9 @@ function whileIdle(
   sighting: Sighting,
 ): Charge[] {
   if (open) return [close(open, sighting)];
-  if (!recent || !sighting.streamed) return findUnseen(previous, sighting);
-  if (Math.abs(risePct(previous, sighting)) > USED_PCT) return [];
+  const jumped = Math.abs(risePct(previous, sighting)) > LEVEL_JUMP_PCT;
+  if (!recent || !sighting.streamed || jumped)
+    return findUnseen(previous, sighting);
   const settled = topUp(recent, sighting);
   const gained = batteryKWh(settled) - batteryKWh(recent);
   if (gained > 0) return [settled];
@@ -204,7 +206,7 @@ export function recordCharge(
     };
   }
   const ended = whileIdle(before, sighting);
-  const wasUsed = risePct(before.previous, sighting) < -USED_PCT;
+  const wasUsed = risePct(before.previous, sighting) < -LEVEL_JUMP_PCT;
   const recent = wasUsed ? undefined : (ended[0] ?? before.recent);
   return {
     state: { previous, ...(recent && { recent }) },

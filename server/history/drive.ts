@@ -70,6 +70,8 @@ export function extend(
   const { position } = here;
   const isNewPoint =
     position && (!pathEnd || distanceKm(pathEnd, position) >= POINT_SPACING_KM);
+  const legUnseen =
+    unseen || isUnseen({ ...to, ...to.fix }, { ...here, ...here.fix });
   const regained = (here.pct ?? 0) - (to.pct ?? Infinity);
   return {
     drive: {
@@ -77,10 +79,10 @@ export function extend(
       to: here,
       movedAt: kmBetween(to, here) > 0 ? here.at : drive.movedAt,
       pathEnd: isNewPoint ? position : pathEnd,
-      missedPart: drive.missedPart || unseen,
+      missedPart: drive.missedPart || legUnseen,
       maybeCharged: drive.maybeCharged || (unseen && regained >= REGAINED_PCT),
     },
-    points: isNewPoint ? [{ ...position, unseen: unseen && !!pathEnd }] : [],
+    points: isNewPoint ? [{ ...position, unseen: legUnseen && !!pathEnd }] : [],
   };
 }
 

@@ -19,12 +19,14 @@ export interface Mark {
   at: number;
   odometerKm: number | null;
   position: Position | null;
+  /** When the position was reported, and the odometer then. A stream sends it apart from the rest. */
+  fix: Pick<Mark, "at" | "odometerKm"> | null;
   pct: number | null;
   exactPct: number | null;
   rangeKm: number | null;
 }
 
-export function markOf({ at, car }: Sighting, earlier?: Mark): Mark {
+export function markOf({ at, car, reading }: Sighting, earlier?: Mark): Mark {
   const level =
     car.batteryPct === null && earlier
       ? earlier
@@ -33,9 +35,12 @@ export function markOf({ at, car }: Sighting, earlier?: Mark): Mark {
           exactPct: car.batteryExactPct,
           rangeKm: car.rangeKm,
         };
+  const odometerKm = car.odometerKm ?? earlier?.odometerKm ?? null;
+  const located = typeof reading.lat === "number";
   return {
     at,
-    odometerKm: car.odometerKm ?? earlier?.odometerKm ?? null,
+    odometerKm,
+    fix: located ? { at, odometerKm } : (earlier?.fix ?? null),
     position: positionOf(car) ?? earlier?.position ?? null,
     pct: level.pct,
     exactPct: level.exactPct,
