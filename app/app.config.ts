@@ -57,6 +57,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The cache holds the car's last position.
     allowBackup: false,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       monochromeImage: "./assets/mark.png",

@@ -48,6 +48,17 @@ inBothLanguages((language) => {
   });
 });
 
+test("Settings, reloaded before any car is linked, leads back to Welcome", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await signIn(page, "no-cars");
+  await page.getByTestId("open-settings").click();
+  await page.reload();
+  await page.getByTestId("leave").click();
+  await expect(page.getByTestId("link-account")).toBeVisible();
+});
+
 test("a sign-in link that was not started here signs nobody in", async ({
   page,
   world,

@@ -2,7 +2,7 @@ import type { Feed } from "@companion/core/snapshot";
 import type { VehicleLink } from "@companion/core/vehicle";
 import { useReach, type Outage } from "api/reach";
 import { useTranslation } from "react-i18next";
-import { useSnapshot } from "./useSnapshot";
+import { useSnapshotFields } from "./useSnapshot";
 import { useVehicle } from "./useVehicle";
 
 type CarProblem = "tesla_unreachable" | "relink_required" | "access_lost";
@@ -32,10 +32,7 @@ export function useConnection(): Connection {
   const { t } = useTranslation();
   const vehicle = useVehicle();
   const reach = useReach((state) => state.reach);
-  const { stale, feedProblem } = useSnapshot(({ stale, feedProblem }) => ({
-    stale,
-    feedProblem,
-  }));
+  const { stale, feedProblem } = useSnapshotFields("stale", "feedProblem");
 
   const problem =
     reach === "online" || reach === "connecting"

@@ -23,3 +23,14 @@ export function useSnapshot<Part>(
       })
     : data;
 }
+
+export function useSnapshotFields<Field extends keyof SnapshotView>(
+  ...fields: Field[]
+): Pick<SnapshotView, Field> {
+  return useSnapshot(
+    (snapshot) =>
+      Object.fromEntries(
+        fields.map((field) => [field, snapshot[field]]),
+      ) as Pick<SnapshotView, Field>,
+  );
+}

@@ -20,7 +20,7 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 
 type ScreenComponent<Name extends RouteName> = ComponentType<ScreenProps<Name>>;
 
-export type ScreenEntry<Name extends RouteName> = {
+type ScreenEntry<Name extends RouteName> = {
   /** The address in the browser, below `/app/`. Params are strings: `trips/:tripId`. */
   path: string;
   /** Rises as a modal sheet. */

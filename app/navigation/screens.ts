@@ -76,6 +76,5 @@ export const screenPaths = Object.fromEntries(
 
 /** Fetches the lazy screens ahead of need, so that a browser can still open them offline. */
 export async function preloadScreens(): Promise<void> {
-  for (const { load } of screensByStage.car)
-    await load?.().catch(() => undefined);
+  await Promise.allSettled(screensByStage.car.map(({ load }) => load?.()));
 }

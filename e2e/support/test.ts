@@ -26,6 +26,7 @@ interface Owner {
 }
 
 interface Fixtures extends Preferences {
+  /** Playwright takes two objects for a value and its options: give several as `[[a, b], { scope: "test" }]`. */
   cars: CarSpec[];
   /** What the owner allows on Tesla's page; everything by default. */
   scopes: string[] | undefined;

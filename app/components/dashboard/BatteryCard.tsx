@@ -5,7 +5,7 @@ import { Figure, FigureAlignment } from "components/kit/Figure";
 import { Txt } from "components/kit/Txt";
 import { useConnection } from "hooks/useConnection";
 import { useFormat } from "hooks/useFormat";
-import { useSnapshot } from "hooks/useSnapshot";
+import { useSnapshotFields } from "hooks/useSnapshot";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,24 +17,14 @@ export function BatteryCard(): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { stale } = useConnection();
-  const car = useSnapshot(
-    ({
-      batteryPct,
-      rangeKm,
-      chargeLimitPct,
-      state,
-      locked,
-      cabinC,
-      outsideC,
-    }) => ({
-      batteryPct,
-      rangeKm,
-      chargeLimitPct,
-      state,
-      locked,
-      cabinC,
-      outsideC,
-    }),
+  const car = useSnapshotFields(
+    "batteryPct",
+    "rangeKm",
+    "chargeLimitPct",
+    "state",
+    "locked",
+    "cabinC",
+    "outsideC",
   );
 
   return (

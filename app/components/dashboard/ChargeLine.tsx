@@ -1,6 +1,6 @@
 import { Txt } from "components/kit/Txt";
 import { useFormat } from "hooks/useFormat";
-import { useSnapshot } from "hooks/useSnapshot";
+import { useSnapshotFields } from "hooks/useSnapshot";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,13 +11,11 @@ export function ChargeLine(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { chargeState, chargePowerKW, minutesToFull, chargeLimitPct } =
-    useSnapshot(
-      ({ chargeState, chargePowerKW, minutesToFull, chargeLimitPct }) => ({
-        chargeState,
-        chargePowerKW,
-        minutesToFull,
-        chargeLimitPct,
-      }),
+    useSnapshotFields(
+      "chargeState",
+      "chargePowerKW",
+      "minutesToFull",
+      "chargeLimitPct",
     );
   if (chargeState === null) return null;
 

@@ -18,6 +18,7 @@ export function StatusLine(): ReactElement {
   const state = useSnapshot((snapshot) => snapshot.state);
   const { stale, online } = useConnection();
   const current = online && !stale;
+  const name = t(`shell.state.${state ?? "unknown"}`);
   const simulated = useServerInfo().data?.simulated;
   const awake =
     current &&
@@ -33,7 +34,9 @@ export function StatusLine(): ReactElement {
             tone={stale ? "muted" : "text"}
             testID="vehicle-state"
           >
-            {t(`shell.state.${state ?? "unknown"}`)}
+            {stale && state !== null
+              ? t("shell.state.lastKnown", { state: name })
+              : name}
           </Txt>
           {simulated && (
             <Badge

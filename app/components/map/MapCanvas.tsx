@@ -1,9 +1,12 @@
-import { lazy, Suspense, type ReactElement } from "react";
+import { lazy, Suspense, type ComponentType, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { palettes, usePalette } from "utils/theme";
-import type { MapProps } from "./mapTypes";
+import type { MapEngineProps, MapProps } from "./mapTypes";
 
-const MapEngine = lazy(() => import("./MapEngine"));
+// A browser that goes offline before the map has loaded keeps the screen, with an empty frame.
+const MapEngine = lazy<ComponentType<MapEngineProps>>(() =>
+  import("./MapEngine").catch(() => ({ default: () => null })),
+);
 
 export function MapCanvas({ style, dark, ...map }: MapProps): ReactElement {
   const theme = usePalette();
