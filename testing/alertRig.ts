@@ -1,4 +1,8 @@
-import { emptySnapshot, type Reading } from "@companion/core/snapshot";
+import {
+  emptySnapshot,
+  type Reading,
+  type Snapshot,
+} from "@companion/core/snapshot";
 import { MINUTE } from "@companion/core/time";
 import { type AlertMemory, evaluate } from "../server/alerts/evaluate";
 import { defaultRules } from "../server/alerts/rules";
@@ -27,7 +31,7 @@ export class AlertRig {
   /** The minutes at which the car was asked to confirm. */
   asked: number[] = [];
   /** What the car answers when asked; by default nothing. */
-  answer: (() => Reading) | undefined;
+  answer: ((known: Snapshot) => Reading) | undefined;
   memory: AlertMemory | undefined;
   private dueAt = Infinity;
   private car: any = {
@@ -103,6 +107,6 @@ export class AlertRig {
     for (const { eventId } of result.suppressed)
       this.alerts.find((alert) => alert.eventId === eventId).suppressed++;
     if (result.asksCar) this.asked.push(minute);
-    return result.asksCar && this.answer ? this.poll(this.answer()) : this;
+    return result.asksCar && this.answer ? this.poll(this.answer(after)) : this;
   }
 }

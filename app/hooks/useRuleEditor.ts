@@ -22,18 +22,17 @@ export function useRuleEditor(rule: AlertRule): RuleEditor {
   const [draft, setDraft] = useState<Choice | null>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const unsent = useRef<(() => void) | null>(null);
-  const { mutate, error } = useApiMutation(
+  const { mutate, error, isSuccess, variables } = useApiMutation(
     (choice: Choice) => api.put<AlertRule>(`${path}/${rule.type}`, choice),
     {
       invalidates: [path],
       scope: { id: rule.id },
-      onSuccess: (_rule, saved) =>
-        setDraft((latest) => (latest === saved ? null : latest)),
     },
   );
   useEffect(() => () => unsent.current?.(), []);
 
-  const { enabled, threshold } = draft ?? rule;
+  const isSaved = isSuccess && variables === draft;
+  const { enabled, threshold } = isSaved ? rule : (draft ?? rule);
 
   function change(choice: Choice, { settle = false } = {}): void {
     const send = (): void => {

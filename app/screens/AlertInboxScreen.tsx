@@ -19,7 +19,7 @@ import { useVehicles } from "hooks/useVehicles";
 import type { ScreenProps } from "navigation/routes";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { Platform, ScrollView, StyleSheet } from "react-native";
 import { space } from "utils/theme";
 
 const filters = ["all", ...alertTypes] as const;
@@ -42,7 +42,8 @@ export function AlertInboxScreen({
       <ConnectionBanner />
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse has no other way to reach the last chips.
+        showsHorizontalScrollIndicator={Platform.OS === "web"}
         style={styles.filters}
         contentContainerStyle={styles.chips}
       >
@@ -50,7 +51,7 @@ export function AlertInboxScreen({
           label={t("alerts.inbox.filter")}
           options={filters.map((value) => ({
             value,
-            label: t(`alerts.types.${value}`),
+            label: t(`alerts.filters.${value}`),
           }))}
           value={filter}
           onChange={setFilter}

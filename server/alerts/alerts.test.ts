@@ -220,6 +220,26 @@ test("zero-filled and outdated replies neither fire nor re-arm", async () => {
   expect(car.wakes).toEqual([]);
 });
 
+test("when Tesla refuses the last check, an unlocked car still alerts, as last seen", async () => {
+  const { world, change, alerts } = await setUp({ streaming: false });
+  await change({ locked: false });
+  world.sim.fault({ effect: "billing" });
+  await world.advance(11 * MINUTE);
+  expect(await alerts()).toMatchObject([
+    { type: "unlocked", values: { lastSeenAt: expect.any(String) } },
+  ]);
+});
+
+test("a restart while the car sleeps neither repeats an alert nor wakes the car", async () => {
+  const { world, car, change, alerts } = await setUp({ streaming: false });
+  await change({ batteryPct: 19, drainPctPerDay: 0 });
+  await world.advance(HOUR);
+  await world.restart();
+  await world.advance(8 * HOUR);
+  expect(await alerts()).toHaveLength(1);
+  expect([car.wakes, car.state.presence]).toEqual([[], "asleep"]);
+});
+
 describe("a shared car", () => {
   test("each user has their own rules, and a position only if they may see it", async () => {
     const { world, user, path, car, change, alerts, share } = await setUp();

@@ -142,7 +142,7 @@ function expectedAlerts(diary, { type, bad, over }) {
 
 function play(steps) {
   const rig = new AlertRig();
-  rig.answer = () => ({ locked: false });
+  rig.answer = ({ locked }) => ({ locked });
   let heardAt = rig.now;
   for (const step of steps) {
     for (let copy = 0; copy < (step.copies ?? 0); copy++) {

@@ -134,6 +134,13 @@ describe("speed", () => {
     expect(rig.alerts.map(({ values }) => values.speedKmh)).toEqual([124, 126]);
   });
 
+  test("a speed from before a pause of the server is checked before it fires", () => {
+    const rig = new AlertRig().poll(driving(130)).poll(driving(60));
+    rig.answer = () => ({ gear: "P" });
+    expect(rig.poll(driving(140)).restart(300).firedAt).toEqual([0]);
+    expect(rig.asked).toEqual([300]);
+  });
+
   test("75 mph is not above 75 mph", () => {
     const rig = new AlertRig().setRule("speed", { threshold: 120.7 });
     expect(rig.poll(driving(75 * KM_PER_MILE)).alerts).toEqual([]);
@@ -189,6 +196,13 @@ describe("unlocked", () => {
     { gear: null },
   ] as const)("is quiet with %o", (reading) => {
     expect(unlocked().poll(reading).wait(600).alerts).toEqual([]);
+  });
+
+  test("a drive between two reads makes it a second time", () => {
+    const rig = unlocked().poll({ odometerKm: 1000 });
+    rig.answer = () => ({ locked: false });
+    rig.wait(100).poll({ odometerKm: 1004 });
+    expect(rig.wait(600).firedAt).toEqual([10, 110]);
   });
 
   test("left unlocked a second time inside the silence, it fires at its end", () => {

@@ -7,7 +7,7 @@ import type { Link } from "../fleet/link";
 import type { Change } from "../fleet/observer";
 import { type ChargeWatch, followCharge } from "./chargeWatch";
 import { type Gate, passGate } from "./gate";
-import { alertKinds, isLeftUnlocked, type Scene } from "./verdicts";
+import { alertKinds, followLock, type Scene } from "./verdicts";
 
 export type RuleSet = Record<
   RuleType,
@@ -46,11 +46,7 @@ export function evaluate(
 ): Evaluation {
   const { now } = change;
   const charge = followCharge(memory.charge, change);
-  const left = isLeftUnlocked(change.after);
-  const unlockedSince =
-    left === false
-      ? undefined
-      : (memory.unlockedSince ?? (left ? now : undefined));
+  const unlockedSince = followLock(memory.unlockedSince, change);
   const scene: Scene = { ...change, charge, unlockedSince };
   const result: Evaluation = {
     memory: { charge: charge.watch, unlockedSince, gates: {} },

@@ -34,7 +34,8 @@ export function passGate(
   const { stage, lowest } = before;
   const silence =
     before.silence && before.silence.until > now ? before.silence : undefined;
-  if (verdict.is === "clear") return { gate: { silence } };
+  if (verdict.is === "clear")
+    return { gate: { silence }, dueAt: verdict.holdsAt };
 
   const unchanged = { stage, lowest, silence };
   if (!enabled) return { gate: unchanged };

@@ -9,7 +9,7 @@ import type { ChargeStep } from "./chargeWatch";
 
 /** What the car's state says of one alert. `open` is unknown, or neither holding nor clearly over. */
 export type Verdict =
-  | { is: "clear" }
+  | { is: "clear"; holdsAt?: number }
   | { is: "open"; holdsAt?: number }
   | {
       is: "holding";
@@ -36,10 +36,17 @@ const open: Verdict = { is: "open" };
 /** More than a tyre gains from a mild day's warmth. */
 const TIRE_RECOVERY_BAR = 0.15;
 const SPEED_RECOVERY_KMH = 10;
+const MOVED_KM = 0.2;
+const FRESH_MS = 2 * MINUTE;
 
 /** A speed or a Sentry event is true only for as long as the car is heard. */
 function isHeard({ presence, feedProblem }: Snapshot): boolean {
   return presence === "online" && feedProblem === null;
+}
+
+/** As after a pause of the server, when an alert that was owed comes due. */
+function isOld({ after, now }: Scene): boolean {
+  return after.at !== null && now - Date.parse(after.at) > FRESH_MS;
 }
 
 /** `null` when the car has not said enough to tell. */
@@ -47,6 +54,23 @@ export function isLeftUnlocked(car: Snapshot): boolean | null {
   const occupied = car.userPresent || car.keeperMode === "camp";
   if (car.locked || occupied || isInGear(car)) return false;
   return [car.locked, car.userPresent, car.gear].includes(null) ? null : true;
+}
+
+/** Also true of a drive that fell between two reads. */
+function hasMoved({ before, after }: Change): boolean {
+  if (before.odometerKm === null || after.odometerKm === null) return false;
+  return after.odometerKm - before.odometerKm > MOVED_KM;
+}
+
+/** Since when the car has stood unlocked and empty, as far as is known. */
+export function followLock(
+  since: number | undefined,
+  change: Change,
+): number | undefined {
+  const left = isLeftUnlocked(change.after);
+  if (left === false) return undefined;
+  const standing = hasMoved(change) ? undefined : since;
+  return standing ?? (left ? change.now : undefined);
 }
 
 const lowBattery: Judge = ({ after }, threshold) => {
@@ -86,7 +110,8 @@ function tirePressure(tire: Tire): Judge {
   };
 }
 
-const speed: Judge = ({ after }, threshold) => {
+const speed: Judge = (scene, threshold) => {
+  const { after } = scene;
   const { speedKmh, gear } = after;
   if (gear === "P") return clear;
   if (speedKmh === null || !isHeard(after)) return open;
@@ -97,14 +122,16 @@ const speed: Judge = ({ after }, threshold) => {
   return {
     is: "holding",
     fact: { type: "speed", values: { speedKmh, threshold } },
+    unconfirmed: isOld(scene),
   };
 };
 
 const unlocked: Judge = (scene, threshold) => {
   const { after, reading, source, unlockedSince, now } = scene;
-  if (isLeftUnlocked(after) === null) return open;
   if (unlockedSince === undefined) return clear;
   const holdsAt = unlockedSince + threshold * MINUTE;
+  if (hasMoved(scene)) return { is: "clear", holdsAt };
+  if (isLeftUnlocked(after) === null) return open;
   if (now < holdsAt) return { is: "open", holdsAt };
   const confirmed =
     (source === "poll" || source === "stream") && reading.locked === false;
@@ -118,11 +145,15 @@ const unlocked: Judge = (scene, threshold) => {
 };
 
 function sentry(severity: "aware" | "panic"): Judge {
-  return ({ after }) => {
-    const activity = after.sentryActivity;
-    if (activity === null || !isHeard(after)) return open;
+  return (scene) => {
+    const activity = scene.after.sentryActivity;
+    if (activity === null || !isHeard(scene.after)) return open;
     if (activity === severity)
-      return { is: "holding", fact: { type: "sentry", values: { severity } } };
+      return {
+        is: "holding",
+        fact: { type: "sentry", values: { severity } },
+        unconfirmed: isOld(scene),
+      };
     // An alarm does not end the activity that led to it.
     return activity === "panic" ? open : clear;
   };

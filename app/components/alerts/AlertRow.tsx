@@ -1,5 +1,6 @@
 import type { AlertEvent } from "@companion/core/alert";
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import { Card } from "components/kit/Card";
 import { IconCircle } from "components/kit/IconCircle";
 import { Txt } from "components/kit/Txt";
@@ -23,6 +24,12 @@ export function AlertRow({ alert, namesCar }: AlertRowProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const { title, body } = useAlertWords(alert);
+  const queryClient = useQueryClient();
+  const open = (): void => {
+    // So that it opens at once, and without a network.
+    queryClient.setQueryData([`/alerts/${alert.id}`], alert);
+    navigation.navigate("Alert", { alertId: alert.id });
+  };
   const footnotes = [
     namesCar && t("alerts.inbox.car", { name: alert.vehicleName }),
     alert.suppressed > 0 &&
@@ -30,11 +37,7 @@ export function AlertRow({ alert, namesCar }: AlertRowProps): ReactElement {
   ].filter(Boolean);
 
   return (
-    <Card
-      onPress={() => navigation.navigate("Alert", { alertId: alert.id })}
-      style={styles.row}
-      testID="alert-row"
-    >
+    <Card onPress={open} style={styles.row} testID="alert-row">
       <IconCircle
         icon={alertIcons[alert.type]}
         tone={alert.read ? "muted" : alertTone(alert)}

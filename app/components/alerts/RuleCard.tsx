@@ -48,7 +48,7 @@ export function RuleCard({ rule }: { rule: AlertRule }): ReactElement {
     <Card style={styles.card} testID={testID}>
       <ToggleRow
         {...heading}
-        subtitle={t(`alerts.${type}.when`)}
+        subtitle={t(editor.enabled ? `alerts.${type}.when` : "common.off")}
         tone={editor.enabled ? "green" : "muted"}
         value={editor.enabled}
         onChange={editor.toggle}

@@ -28,6 +28,13 @@ export function TestNotification(): ReactElement {
 
   return (
     <>
+      {(test.isSuccess || test.isError) && (
+        <Banner
+          tone={test.data ? "green" : "warning"}
+          message={t(test.data ? "alerts.test.sent" : "alerts.test.blocked")}
+          testID="test-notification-result"
+        />
+      )}
       <Button
         variant="secondary"
         icon={Bell}
@@ -36,13 +43,6 @@ export function TestNotification(): ReactElement {
         onPress={test.mutate}
         testID="test-notification"
       />
-      {(test.isSuccess || test.isError) && (
-        <Banner
-          tone={test.data ? "green" : "warning"}
-          message={t(test.data ? "alerts.test.sent" : "alerts.test.blocked")}
-          testID="test-notification-result"
-        />
-      )}
     </>
   );
 }
