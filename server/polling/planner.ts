@@ -40,6 +40,8 @@ export const REST_MS = 20 * MINUTE;
 const WATCHED_MS = 14 * SECOND;
 const ACTIVE_MS = 58 * SECOND;
 const SPEED_ALERT_MS = 30 * SECOND;
+/** Twice the reads for every drive in town would be more than a month's budget can pay. */
+const OPEN_ROAD_KMH = 80;
 const CHARGING_MS = 5 * MINUTE - 2 * SECOND;
 /** A gap of ten minutes would cost the session its place in battery health. */
 const SPARING_CHARGING_MS = 9 * MINUTE;
@@ -57,7 +59,8 @@ function busyIntervalMs({
 }: Situation): number | null {
   if (isInGear(car)) {
     if (watchedSince !== null) return WATCHED_MS;
-    return needs.includes("speed") ? SPEED_ALERT_MS : ACTIVE_MS;
+    const onOpenRoad = (car.speedKmh ?? 0) >= OPEN_ROAD_KMH;
+    return needs.includes("speed") && onOpenRoad ? SPEED_ALERT_MS : ACTIVE_MS;
   }
   const intervals = [
     car.chargeState === "charging" && chargingIntervalMs(car),
