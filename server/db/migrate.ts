@@ -5,7 +5,7 @@ import * as accounts from "./migrations/002-accounts";
 import * as commands from "./migrations/003-commands";
 import * as reads from "./migrations/004-reads";
 import * as alerts from "./migrations/005-alerts";
-import * as charging from "./migrations/006-charging";
+import * as schedules from "./migrations/006-schedules";
 import * as history from "./migrations/007-history";
 import * as insights from "./migrations/008-insights";
 import * as automations from "./migrations/009-automations";
@@ -19,7 +19,7 @@ const migrations: Record<string, Migration> = {
   "003-commands": commands,
   "004-reads": reads,
   "005-alerts": alerts,
-  "006-charging": charging,
+  "006-schedules": schedules,
   "007-history": history,
   "008-insights": insights,
   "009-automations": automations,
