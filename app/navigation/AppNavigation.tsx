@@ -2,6 +2,7 @@ import {
   DefaultTheme,
   NavigationContainer,
   type LinkingOptions,
+  type NavigationAction,
 } from "@react-navigation/native";
 import { useSession } from "api/session";
 import type { ReactElement } from "react";
@@ -22,6 +23,13 @@ const linking: LinkingOptions<RouteParams> = {
   config: { path: "app", initialRouteName: "Dashboard", screens: screenPaths },
 };
 
+/** A screen that was opened by its address may have nothing under it to go back to. */
+function returnToStart({ type }: NavigationAction): void {
+  if (type !== "GO_BACK") return;
+  const [name] = navigationRef.getRootState()?.routeNames ?? [];
+  if (name) navigationRef.resetRoot({ routes: [{ name }] });
+}
+
 export function AppNavigation(): ReactElement {
   const { t } = useTranslation();
   const { scheme, page, text, green } = usePalette();
@@ -32,6 +40,7 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onUnhandledAction={returnToStart}
       direction={useDirection()}
       documentTitle={{ formatter: () => t("shell.appName") }}
       theme={{
