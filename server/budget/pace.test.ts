@@ -37,8 +37,9 @@ test("what an unlinked car spent stays spent", () => {
 });
 
 test("the pace falls in steps", () => {
-  expect([0, 9, 9.6, 10].map((spent) => paceAt(spent, 10))).toEqual([
+  expect([0, 7, 9, 9.6, 10].map((spent) => paceAt(spent, 10))).toEqual([
     "full",
+    "careful",
     "slowed",
     "sparing",
     "spent",

@@ -1,5 +1,8 @@
-/** `slowed` and `sparing` lengthen the gaps between paid reads, those of a charge last. `spent` stops them. */
-export type Pace = "full" | "slowed" | "sparing" | "spent";
+/**
+ * `careful` gives up the watch on a parked car's Sentry. `slowed` and `sparing` lengthen the gaps between
+ * all paid reads, those of a charge last. `spent` stops them.
+ */
+export type Pace = "full" | "careful" | "slowed" | "sparing" | "spent";
 
 export interface Accounts {
   budgetUsd: number;
@@ -45,5 +48,6 @@ export function allowanceUsd(accounts: Accounts): number {
 export function paceAt(spentUsd: number, allowance: number): Pace {
   if (spentUsd >= allowance) return "spent";
   if (spentUsd >= allowance * 0.95) return "sparing";
-  return spentUsd >= allowance * 0.88 ? "slowed" : "full";
+  if (spentUsd >= allowance * 0.88) return "slowed";
+  return spentUsd >= allowance * 0.6 ? "careful" : "full";
 }

@@ -112,7 +112,7 @@ export class Pipeline {
     outcomes: Outcome<unknown>[],
   ): Promise<void> {
     const version = car.version + 1;
-    await this.db.transaction().execute(async (transaction) => {
+    const writeAll = async (transaction: Database): Promise<void> => {
       const { numUpdatedRows } = await transaction
         .updateTable("cars")
         .set({
@@ -126,7 +126,11 @@ export class Pipeline {
         .executeTakeFirstOrThrow();
       if (numUpdatedRows === 0n) throw new LostUpdate();
       for (const outcome of outcomes) await outcome.write?.(transaction);
-    });
+    };
+    // Most changes are one statement, which needs no transaction around it.
+    if (outcomes.some(({ write }) => write))
+      await this.db.transaction().execute(writeAll);
+    else await writeAll(this.db);
     Object.assign(car, next, { version });
   }
 }

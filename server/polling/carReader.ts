@@ -11,6 +11,8 @@ import type { Watchers } from "./watchers";
 /** All of Tesla that polling is given: two calls, neither of which can wake a car. */
 export type ReaderServices = Pick<Services, "clock" | "fleet" | "log"> & {
   reads: Pick<TeslaReads, "presence" | "vehicleData">;
+  /** Tesla no longer knows the car under this user's account. */
+  notFound(userId: string): void;
 };
 
 type Call = "check" | "read";
@@ -32,12 +34,15 @@ export class CarReader {
 
   /** Free. True if the car is online. */
   async check(byPerson: boolean): Promise<boolean> {
-    const { clock, fleet, reads } = this.services;
+    const { clock, fleet, reads, notFound } = this.services;
     const { vin, links } = this.car;
     this.checkedAt = clock.now();
     const answered = await this.attempt("check", async () => {
       const listed = await asAnyReader(links, ({ userId }) =>
-        reads.presence(userId, vin, { byPerson }),
+        reads.presence(userId, vin, { byPerson }).catch((error: unknown) => {
+          if (isTeslaError(error, "not_found")) notFound(userId);
+          throw error;
+        }),
       );
       const presence = this.stream.provesOnline(clock.now())
         ? "online"

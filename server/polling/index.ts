@@ -2,6 +2,8 @@ import { MINUTE, SECOND } from "@companion/core/time";
 import pLimit from "p-limit";
 import type { Car } from "../fleet/observer";
 import type { Services } from "../services";
+import { isTeslaError } from "../tesla/errors";
+import { syncWithTesla } from "../vehicles/sync";
 import type { DataNeed } from "./planner";
 import { Poller, type PollerServices, type ReadOptions } from "./poller";
 
@@ -23,6 +25,15 @@ const CARS_AT_ONCE = 64;
 const START_GAP_MS = 20;
 const START_BURST_MS = 2 * SECOND;
 
+/** If this fails, the routine recheck of the list will find the same. */
+async function recheckList(services: Services, userId: string): Promise<void> {
+  await syncWithTesla(services, userId, { statusDue: false }).catch(
+    (error: unknown) => {
+      if (!isTeslaError(error)) throw error;
+    },
+  );
+}
+
 /** One poller for each car that this server answers for. Nothing here can wake a car. */
 export class Polling {
   /** Called after each of a car's visits. */
@@ -37,6 +48,7 @@ export class Polling {
       fleet,
       log,
       reads: tesla.reads,
+      notFound: (userId) => clock.run(() => recheckList(services, userId)),
       limit: pLimit(CARS_AT_ONCE),
       asleepCheckMs: config.ASLEEP_CHECK_MINUTES * MINUTE,
       paceOf: (vin) => budget.paceOf(vin),
@@ -49,6 +61,7 @@ export class Polling {
       this.of(vin)?.stop();
       this.pollers.delete(vin);
     });
+    fleet.on("refreshed", ({ vin }) => this.of(vin)?.linksChanged());
     fleet.on("reported", (change) => this.of(change.car.vin)?.changed(change));
     cluster.subscribe("stirred", ({ vin }) => this.of(vin)?.stir());
     cluster.subscribe("listed", ({ vin, presence }) => {

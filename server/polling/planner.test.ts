@@ -91,6 +91,18 @@ describe("a polled car", () => {
     );
   });
 
+  test("Sentry is given up first, and the app is told", () => {
+    const careful = { pace: "careful", needs: ["sentry"] } as const;
+    expect(plan({ sentryOn: true }, careful)).toMatchObject({
+      read: 20 * MINUTE,
+      budgetDelayed: true,
+    });
+    expect(plan(driving, careful)).toMatchObject({
+      read: 58 * SECOND,
+      budgetDelayed: false,
+    });
+  });
+
   test("a budget that runs down slows a charge's reads last", () => {
     expect(plan(driving, { pace: "slowed" })).toMatchObject({
       read: 174 * SECOND,
@@ -137,7 +149,7 @@ test("whatever the situation, the limits hold", () => {
     stirredAt: ago,
     stream: fc.constantFrom("none", "expected"),
     needs: fc.subarray(["speed", "sentry"] as ("speed" | "sentry")[]),
-    pace: fc.constantFrom("full", "slowed", "sparing"),
+    pace: fc.constantFrom("full", "careful", "slowed", "sparing"),
   });
   fc.assert(
     fc.property(readings, situations, (reading, more) => {

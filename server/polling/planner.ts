@@ -52,11 +52,8 @@ const STREAMING_CHECK_MS = 15 * MINUTE;
 const SLOWED_FACTOR = 3;
 
 /** How often to read a car that stays awake whatever we do, or `null` if it could sleep. */
-function busyIntervalMs({
-  snapshot: car,
-  watchedSince,
-  needs,
-}: Situation): number | null {
+function busyIntervalMs(situation: Situation): number | null {
+  const { snapshot: car, watchedSince, needs } = situation;
   if (isInGear(car)) {
     if (watchedSince !== null) return WATCHED_MS;
     const onOpenRoad = (car.speedKmh ?? 0) >= OPEN_ROAD_KMH;
@@ -64,13 +61,23 @@ function busyIntervalMs({
   }
   const intervals = [
     car.chargeState === "charging" && chargingIntervalMs(car),
-    car.sentryOn && (needs.includes("sentry") ? ACTIVE_MS : 10 * MINUTE),
+    car.sentryOn && sentryIntervalMs(situation),
     car.softwareUpdate === "downloading" && 10 * MINUTE,
     car.softwareUpdate === "installing" && 5 * MINUTE,
     cabinIntervalMs(car),
   ].filter((interval) => typeof interval === "number");
   if (intervals.length === 0) return null;
   return Math.min(...intervals, watchedSince === null ? Infinity : ACTIVE_MS);
+}
+
+/** Sentry can be on for days, and must not use up what drives and charges need. */
+function sentryIntervalMs({ needs, pace }: Situation): number {
+  if (pace !== "full") return REST_MS;
+  return needs.includes("sentry") ? ACTIVE_MS : 10 * MINUTE;
+}
+
+function isSlowed(pace: Pace): boolean {
+  return pace !== "full" && pace !== "careful";
 }
 
 /** The last read of a charge falls just after its expected end. */
@@ -103,7 +110,7 @@ function intervalMs(situation: Situation): number | null {
 
 function pacedMs(interval: number, { pace, snapshot }: Situation): number {
   const charging = snapshot.chargeState === "charging";
-  if (pace === "full") return interval;
+  if (!isSlowed(pace)) return interval;
   if (pace === "sparing") return charging ? SPARING_CHARGING_MS : REST_MS;
   return Math.min(interval * SLOWED_FACTOR, charging ? CHARGING_MS : REST_MS);
 }
@@ -117,7 +124,7 @@ function scheduledAfter(last: number, { scheduledChargeAt }: Snapshot): number {
 /** A few settings are not streamed. They are read for a watcher, but never at the cost of the car's sleep. */
 function unstreamedReadAt(situation: Situation): number {
   const { watchedSince, readAt, stirredAt, pace } = situation;
-  if (watchedSince === null || pace !== "full") return Infinity;
+  if (watchedSince === null || isSlowed(pace)) return Infinity;
   if (busyIntervalMs(situation) !== null)
     return Math.max(watchedSince, readAt + REST_MS);
   return readAt + REST_MS <= stirredAt ? stirredAt : Infinity;
@@ -158,10 +165,14 @@ function planReads(situation: Situation): Omit<Plan, "budgetDelayed"> {
 
 /** When to look at a car next. There is no plan that wakes one. */
 export function planPolls(situation: Situation): Plan {
+  const { pace, needs, snapshot } = situation;
   const plan = planReads(situation);
+  const sentryNeglected =
+    pace !== "full" && snapshot.sentryOn === true && needs.includes("sentry");
   return {
     ...plan,
-    readAt: situation.pace === "spent" ? Infinity : plan.readAt,
-    budgetDelayed: situation.pace !== "full" && plan.feed !== "streaming",
+    readAt: pace === "spent" ? Infinity : plan.readAt,
+    budgetDelayed:
+      (isSlowed(pace) || sentryNeglected) && plan.feed !== "streaming",
   };
 }

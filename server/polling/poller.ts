@@ -1,8 +1,10 @@
 import { isInGear, isUnderWay } from "@companion/core/mergeReading";
 import { SECOND } from "@companion/core/time";
 import type { Pace } from "../budget/pace";
+import { maySeePosition } from "../fleet/access";
 import type { Car, Change } from "../fleet/observer";
 import { CarReader, type ReaderServices } from "./carReader";
+import { type Due, Dues } from "./dues";
 import { type DataNeed, type Plan, planPolls, REST_MS } from "./planner";
 import { readersOf } from "./readers";
 import { StreamHealth } from "./streamHealth";
@@ -38,15 +40,15 @@ export class Poller {
   readonly stream = new StreamHealth();
   private readonly watchers = new Watchers();
   private readonly reader: CarReader;
-  private readonly appointments = new Map<string, number>();
+  private readonly dues = new Dues();
   private stirredAt = -Infinity;
   private caughtUpAt = -Infinity;
-  /** `polledRead` lapses if the car turns out to stream. */
-  private owed = { check: Infinity, read: Infinity, polledRead: Infinity };
+  private seesPosition: boolean;
   private timer: { at: number; cancel(): void } | undefined;
   private visits: Promise<unknown> = Promise.resolve();
   private visitsUnderWay = 0;
   private waitingRead: Promise<boolean> | undefined;
+  private announcing = false;
   private stopped = false;
 
   constructor(
@@ -55,8 +57,9 @@ export class Poller {
     private readonly notBefore: number,
   ) {
     this.reader = new CarReader(services, car, this.stream, this.watchers);
+    this.seesPosition = readersOf(car.links).some(maySeePosition);
     // The stream does not tell what a car is, so each is read once.
-    if (car.stampedAt === null) this.owed.read = notBefore;
+    if (car.stampedAt === null) this.dues.add("read", notBefore);
     this.replan();
   }
 
@@ -97,9 +100,14 @@ export class Poller {
   }
 
   appoint(name: string, at: number | null): void {
-    if (at === null) this.appointments.delete(name);
-    else this.appointments.set(name, at);
+    this.dues.appoint(name, at);
     this.replan();
+  }
+
+  linksChanged(): void {
+    const sawPosition = this.seesPosition;
+    this.seesPosition = readersOf(this.car.links).some(maySeePosition);
+    if (this.seesPosition && !sawPosition) this.stir();
   }
 
   watch(watcher: string, until: number): void {
@@ -138,8 +146,8 @@ export class Poller {
     this.owe("check", this.now());
   }
 
-  owe(call: keyof Poller["owed"], at: number): void {
-    this.owed[call] = Math.min(this.owed[call], at);
+  owe(due: Due, at: number): void {
+    this.dues.add(due, at);
     this.replan();
   }
 
@@ -173,8 +181,6 @@ export class Poller {
       );
   }
 
-  private announcing = false;
-
   /** One report at a time. A stored one leads to another `replan`, which mends anything that changed meanwhile. */
   private announce(report: () => Promise<boolean>): void {
     if (this.announcing) return;
@@ -190,7 +196,6 @@ export class Poller {
   }
 
   private plan(): Plan {
-    const { read, polledRead } = this.owed;
     const stream = this.stream.state;
     const plan = planPolls({
       snapshot: this.car.snapshot,
@@ -199,7 +204,7 @@ export class Poller {
       watchedSince: this.watchers.since(this.now()),
       stirredAt: this.stirredAt,
       stream,
-      readOwedAt: stream === "live" ? read : Math.min(read, polledRead),
+      readOwedAt: this.dues.readAt(stream === "live"),
       needs: this.needs,
       pace: this.services.paceOf(this.car.vin),
       asleepCheckMs: this.services.asleepCheckMs,
@@ -212,12 +217,7 @@ export class Poller {
     checkAt,
     readAt,
   }: Pick<Plan, "checkAt" | "readAt">): number {
-    const planned = Math.min(
-      checkAt,
-      readAt,
-      this.owed.check,
-      ...this.appointments.values(),
-    );
+    const planned = Math.min(checkAt, readAt, this.dues.checkAt());
     return Math.max(this.reader.retryAt("check") ?? planned, this.notBefore);
   }
 
@@ -251,37 +251,25 @@ export class Poller {
   }
 
   private async check(byPerson: boolean): Promise<boolean> {
-    const now = this.now();
-    if (this.owed.check <= now) this.owed.check = Infinity;
-    for (const [name, at] of this.appointments) {
-      if (at > now) continue;
-      this.appointments.delete(name);
-      this.owe("polledRead", now);
-    }
+    this.dues.checking(this.now());
     const online = await this.reader.check(byPerson);
-    if (this.car.snapshot.presence !== "online" || this.stream.state === "live")
-      this.owed.polledRead = Infinity;
-    if (this.car.snapshot.presence !== "online" && this.car.stampedAt !== null)
-      this.owed.read = Infinity;
+    const { snapshot, stampedAt } = this.car;
+    // A car that comes online is read for that reason, or sends all its fields.
+    const away = snapshot.presence !== "online";
+    if (away || this.stream.state === "live") this.dues.drop("polledRead");
+    if (away && stampedAt !== null) this.dues.drop("read");
     return online;
   }
 
-  private async read(byPerson: boolean): Promise<boolean> {
-    const { read, polledRead } = this.owed;
-    // What comes to be owed during the call may have happened after the car answered.
-    Object.assign(this.owed, { read: Infinity, polledRead: Infinity });
-    const stored = await this.reader.read(byPerson);
-    if (!stored) {
-      this.owe("read", read);
-      this.owe("polledRead", polledRead);
-    }
-    return stored;
+  private read(byPerson: boolean): Promise<boolean> {
+    return this.dues.reading(() => this.reader.read(byPerson));
   }
 
   private isCurrent({ maxAgeMs = 0, trustStream }: ReadOptions): boolean {
     const { at } = this.car.snapshot;
     if (at !== null && this.now() - Date.parse(at) < maxAgeMs) return true;
-    const whole = this.stream.state === "live" && this.owed.read === Infinity;
+    const whole =
+      this.stream.state === "live" && this.dues.readAt(true) === Infinity;
     return trustStream === true && whole;
   }
 

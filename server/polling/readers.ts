@@ -10,7 +10,7 @@ export function readersOf(links: readonly Link[]): Link[] {
 }
 
 /** Says nothing of the car or of Tesla: another account may well succeed. */
-export function isAccountFault(error: unknown): boolean {
+function isAccountFault(error: unknown): boolean {
   return isTeslaError(
     error,
     "relink_required",

@@ -49,8 +49,11 @@ export function nextSetback(
   // Failed reads are billed, and may keep the car awake. Checks are free.
   const longest =
     call === "read" ? REST_MS : watched ? 15 * SECOND : 5 * MINUTE;
+  // A link that must be renewed says so itself.
   const teslaFailed =
-    error !== null && (call === "check" || !carSilent.includes(error.kind));
+    error !== null &&
+    error.kind !== "relink_required" &&
+    (call === "check" || !carSilent.includes(error.kind));
   return {
     failures,
     retryAt: now + Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), longest),

@@ -1,4 +1,4 @@
-import { isInGear } from "@companion/core/mergeReading";
+import { isInGear, isUnderWay } from "@companion/core/mergeReading";
 import type { Snapshot } from "@companion/core/snapshot";
 import { MINUTE, SECOND } from "@companion/core/time";
 import { getsNewData } from "../fleet/access";
@@ -74,7 +74,7 @@ export class CarStream {
     const before = car.snapshot;
     const reading = decoder.decode(batch, before, {
       rightHandDrive: car.equipment.rightHandDrive ?? false,
-      afterSilence: this.justConnected,
+      afterSilence: this.justConnected && isUnderWay(before),
     });
     this.justConnected = false;
     await this.services.fleet.report(car.vin, { source: "stream", reading });

@@ -1,3 +1,5 @@
+import { DAY, SECOND } from "@companion/core/time";
+import type { Clock } from "../clock";
 import { type FieldRule, telemetryFields } from "./telemetryFields";
 import type { Transport } from "./transport";
 import { blockOf, numberOf } from "./wire";
@@ -14,6 +16,9 @@ interface Target {
   vin: string;
 }
 
+/** Renewed at half its life. One that could not be removed at an unlink ends by itself. */
+const LIFE_MS = 60 * DAY;
+
 function sameRule(rule: FieldRule, stored: unknown): boolean {
   return Object.entries(rule).every(
     ([name, value]) => blockOf(stored)[name] === value,
@@ -24,6 +29,7 @@ function sameRule(rule: FieldRule, stored: unknown): boolean {
 export class TelemetryConfigs {
   constructor(
     private readonly transport: Transport,
+    private readonly clock: Clock,
     private readonly server: () => TelemetryServer,
   ) {}
 
@@ -33,7 +39,9 @@ export class TelemetryConfigs {
     const fields = telemetryFields(withLocation);
     const stored = blockOf(blockOf(await this.call("GET", target)).config);
     const storedFields = blockOf(stored.fields);
+    const now = this.clock.now();
     const isSame =
+      (numberOf(stored.exp) ?? Infinity) * SECOND > now + LIFE_MS / 2 &&
       stored.hostname === server.hostname &&
       stored.port === server.port &&
       (stored.ca ?? server.ca)?.toString().trim() === server.ca?.trim() &&
@@ -43,11 +51,12 @@ export class TelemetryConfigs {
       );
     if (isSame) return true;
 
+    const exp = Math.floor((now + LIFE_MS) / SECOND);
     const reply = await this.transport.call({
       ...target,
       method: "POST",
       path: "/api/1/vehicles/fleet_telemetry_config",
-      body: { vins: [target.vin], config: { ...server, fields } },
+      body: { vins: [target.vin], config: { ...server, exp, fields } },
       viaProxy: true,
     });
     return numberOf(blockOf(reply).updated_vehicles) === 1;

@@ -1,0 +1,57 @@
+/** `polledRead` lapses if the car turns out to stream. */
+export type Due = "check" | "read" | "polledRead";
+
+/** The calls that one car is owed, beyond its regular ones. */
+export class Dues {
+  private readonly times = {
+    check: Infinity,
+    read: Infinity,
+    polledRead: Infinity,
+  };
+  private readonly appointments = new Map<string, number>();
+
+  add(due: Due, at: number): void {
+    this.times[due] = Math.min(this.times[due], at);
+  }
+
+  drop(due: Due): void {
+    this.times[due] = Infinity;
+  }
+
+  appoint(name: string, at: number | null): void {
+    if (at === null) this.appointments.delete(name);
+    else this.appointments.set(name, at);
+  }
+
+  checkAt(): number {
+    return Math.min(this.times.check, ...this.appointments.values());
+  }
+
+  readAt(streamed: boolean): number {
+    return Math.min(
+      this.times.read,
+      streamed ? Infinity : this.times.polledRead,
+    );
+  }
+
+  /** A check is being made. An appointment that it keeps calls for a read as well. */
+  checking(now: number): void {
+    if (this.times.check <= now) this.drop("check");
+    for (const [name, at] of this.appointments) {
+      if (at > now) continue;
+      this.appointments.delete(name);
+      this.add("polledRead", now);
+    }
+  }
+
+  /** Settles the reads that are owed before the call: what comes to be owed during it may have happened after the car answered. */
+  async reading(call: () => Promise<boolean>): Promise<boolean> {
+    const { read, polledRead } = this.times;
+    this.drop("read");
+    this.drop("polledRead");
+    if (await call()) return true;
+    this.add("read", read);
+    this.add("polledRead", polledRead);
+    return false;
+  }
+}
