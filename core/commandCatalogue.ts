@@ -80,7 +80,7 @@ const ownerReset = command({
   asksFirst: always,
 });
 const system = { group: "other", fold: "system" } as const;
-const mediaKey = command({ group: "other", fold: "media", once: true });
+const mediaKey = command({ group: "other", once: true });
 
 /** Every command, under Tesla's name and with Tesla's parameters. Controls keeps this order. */
 export const catalogue = {
@@ -119,8 +119,6 @@ export const catalogue = {
     asksFirst: (params) => params.command === "vent",
     shows: (params) => ({ windowsOpen: params.command === "vent" }),
   }),
-  flash_lights: command({ group: "access", once: true }),
-  honk_horn: command({ group: "access", once: true }),
   remote_start_drive: command({
     group: "access",
     fold: "moreAccess",
@@ -313,6 +311,8 @@ export const catalogue = {
     params: { id: anyId },
   }),
 
+  flash_lights: command({ group: "other", once: true }),
+  honk_horn: command({ group: "other", once: true }),
   set_sentry_mode: command({
     group: "other",
     params: { on: toggle },
@@ -341,8 +341,8 @@ export const catalogue = {
   media_prev_track: mediaKey,
   media_volume_up: mediaKey,
   media_volume_down: mediaKey,
-  media_next_fav: mediaKey,
-  media_prev_fav: mediaKey,
+  media_next_fav: command({ group: "other", fold: "media", once: true }),
+  media_prev_fav: command({ group: "other", fold: "media", once: true }),
   adjust_volume: command({
     group: "other",
     fold: "media",

@@ -7,6 +7,7 @@ import type { CommandName } from "@companion/core/commandCatalogue";
 import type { CommandParams } from "@companion/core/commandParams";
 import { confirm } from "components/kit/confirm";
 import { useId } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import {
   attempt,
   clearAttempt,
@@ -64,7 +65,11 @@ export function useCommand(
       !(await confirm(text.question(command, params)))
     )
       return null;
-    return attempt(slot, vehicle.id, command, params);
+    const end = await attempt(slot, vehicle.id, command, params);
+    // iOS has no live regions.
+    if (end && Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(text.status(end));
+    return end;
   }
 
   const mayRetry =

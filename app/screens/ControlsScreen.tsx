@@ -47,7 +47,7 @@ export function ControlsScreen({
             {t("commands.states.asleep")}
           </Txt>
         )}
-        <TileGrid names={["frunk", "trunk", "windows", "flash", "honk"]} />
+        <TileGrid names={["frunk", "trunk", "windows"]} />
       </ControlGroup>
       <ControlGroup group="climate">
         <TileGrid names={["climate", "defrost"]} />
@@ -59,7 +59,7 @@ export function ControlsScreen({
         <TileGrid names={["port", "charging"]} />
       </ControlGroup>
       <ControlGroup group="other">
-        <TileGrid names={["sentry"]} />
+        <TileGrid names={["sentry", "flash", "honk"]} />
       </ControlGroup>
     </Screen>
   );

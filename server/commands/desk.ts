@@ -10,11 +10,13 @@ import {
   takesPin,
 } from "@companion/core/commandRules";
 import { MINUTE } from "@companion/core/time";
-import { unknownEquipment, type Equipment } from "@companion/core/vehicle";
+import type { Equipment } from "@companion/core/vehicle";
+import type { CarState } from "../fleet/car";
 import type { Link } from "../fleet/link";
 import { ApiError, notFound } from "../http/errors";
 import type { Services } from "../services";
 import { isTeslaError } from "../tesla/errors";
+import { toVehicleLink } from "../vehicles/view";
 import { errorWords } from "./ending";
 import type { Ledger } from "./ledger";
 import type { CommandRow } from "./tables";
@@ -82,13 +84,9 @@ export class CommandDesk {
     if (earlier) return earlier;
 
     const car = await fleet.read(link.vin);
-    const params = checked(request, car?.snapshot.maxCurrentA);
-    const bar = await this.barOf(
-      link,
-      car?.equipment ?? unknownEquipment,
-      command,
-      params,
-    );
+    if (!car) throw notFound("vehicle");
+    const params = checked(request, car.snapshot.maxCurrentA);
+    const bar = await this.barOf(link, car, command, params);
     if (bar)
       throw new ApiError(
         bar === "not_permitted" || bar === "owner_only" ? 403 : 409,
@@ -162,19 +160,17 @@ export class CommandDesk {
 
   private async barOf(
     link: Link,
-    equipment: Equipment,
+    car: CarState,
     command: CommandName,
     params: CommandParams,
   ): Promise<CommandBar | null> {
     const { tesla, fleet } = this.services;
-    const standing = {
-      ...link,
-      active: link.cutOff !== "access",
-      relinkRequired: link.cutOff === "relink",
-    };
     const barWith = (facts: Partial<Equipment>): CommandBar | null =>
       commandBar(
-        { ...standing, equipment: { ...equipment, ...facts } },
+        toVehicleLink(link, {
+          ...car,
+          equipment: { ...car.equipment, ...facts },
+        }),
         { signingProxy: tesla.transport.hasProxy },
         command,
         params,

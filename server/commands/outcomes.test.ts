@@ -130,7 +130,7 @@ test("the same Idempotency-Key acts once: at the same moment, later, and after a
 });
 
 test("after a crash, what was being sent is unknown, what waited was not sent, and nothing is resent", async () => {
-  const world = await testWorld();
+  const world = await testWorld({ expectErrors: true });
   const { fault, post, row, sent } = await commanding(world);
   fault({ effect: "hang", on: "command", acts: true, times: 1 });
   const ids = [

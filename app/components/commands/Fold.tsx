@@ -14,6 +14,7 @@ import { useCommandBar } from "hooks/useCommandBar";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CommandRow } from "./CommandRow";
+import { MediaKeys } from "./MediaKeys";
 
 const icons: Partial<Record<CommandFold, Glyph>> = {
   media: Music,
@@ -48,6 +49,7 @@ export function Fold({ fold }: { fold: CommandFold }): ReactElement {
         />
         <Icon icon={open ? Collapse : Expand} tone="muted" />
       </Touchable>
+      {open && fold === "media" && <MediaKeys />}
       {commands.map((command) => (
         <CommandRow key={command} command={command} />
       ))}

@@ -32,7 +32,7 @@ export function Seat({
   const palette = usePalette();
   const part = {
     fill: level ? palette.dangerTint : palette.card,
-    stroke: chosen ? palette.green : palette.line,
+    stroke: chosen ? palette.green : palette.muted,
     strokeWidth: chosen ? 2.5 : 1,
   };
 

@@ -60,6 +60,7 @@ export function TemperatureCard(): ReactElement {
         valueText={format.temperature(shown, 1)}
         onChange={setDragged}
         onCommit={commit}
+        onCancel={() => setDragged(null)}
         disabled={control.disabled}
         testID="temperature"
       />
