@@ -12,10 +12,14 @@ interface SliderProps {
   min: number;
   max: number;
   step?: number;
+  /** A coarser step for dragging. Keys and screen readers keep `step`. */
+  detent?: number;
   /** What a screen reader says for the value. */
   valueText: string;
   onChange?: (value: number) => void;
   onCommit: (value: number) => void;
+  /** The browser took the touch away, so the drag ends with no value. */
+  onCancel?: () => void;
   disabled?: boolean;
   /** Invisible and filling its parent, to make a drawn bar draggable. */
   bare?: boolean;
@@ -35,9 +39,11 @@ export function Slider({
   min,
   max,
   step = 1,
+  detent = step,
   valueText,
   onChange,
   onCommit,
+  onCancel,
   disabled = false,
   bare = false,
   testID,
@@ -49,6 +55,14 @@ export function Slider({
 
   const tidy = (raw: number): number =>
     Math.min(max, Math.max(min, roundTo(raw, 4)));
+  const hold = (raw: number): void => {
+    setHeld(tidy(raw));
+    onChange?.(tidy(raw));
+  };
+  const cancel = (): void => {
+    setHeld(null);
+    onCancel?.();
+  };
   const commit = (raw: number): void => {
     setHeld(null);
     onCommit(tidy(raw));
@@ -101,14 +115,13 @@ export function Slider({
         value={held ?? value}
         minimumValue={min}
         maximumValue={max}
-        step={step}
+        step={detent}
         inverted={rightToLeft !== runsRightToLeft()}
         disabled={disabled}
         tapToSeek
-        onValueChange={(raw) => {
-          setHeld(tidy(raw));
-          onChange?.(tidy(raw));
-        }}
+        onSlidingStart={hold}
+        onValueChange={hold}
+        onResponderTerminate={Platform.OS === "web" ? cancel : undefined}
         onSlidingComplete={commit}
         minimumTrackTintColor={bare ? "transparent" : palette.green}
         maximumTrackTintColor={bare ? "transparent" : palette.line}

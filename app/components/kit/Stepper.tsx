@@ -18,6 +18,8 @@ interface StepperProps {
   step?: number;
   onChange: (value: number) => void;
   format?: (value: number) => string;
+  /** The value is a wish that is not confirmed yet. */
+  pending?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -30,6 +32,7 @@ export function Stepper({
   step = 1,
   onChange,
   format,
+  pending = false,
   disabled = false,
   testID,
 }: StepperProps): ReactElement {
@@ -51,7 +54,7 @@ export function Stepper({
       />
       <Txt
         variant="title"
-        tone={disabled ? "muted" : "text"}
+        tone={disabled || pending ? "muted" : "text"}
         align="center"
         aria-live="polite"
         style={styles.value}
