@@ -10,6 +10,9 @@ export class Dues {
   };
   private readonly appointments = new Map<string, number>();
 
+  /** Values that a command has put in the snapshot, and when to read the car unless it has reported them by then. */
+  private readonly doubts = new Map<string, number>();
+
   add(due: Due, at: number): void {
     this.times[due] = Math.min(this.times[due], at);
   }
@@ -23,6 +26,14 @@ export class Dues {
     else this.appointments.set(name, at);
   }
 
+  doubt(names: string[], at: number): void {
+    for (const name of names) this.doubts.set(name, at);
+  }
+
+  confirm(names: string[]): void {
+    for (const name of names) this.doubts.delete(name);
+  }
+
   checkAt(): number {
     return Math.min(this.times.check, ...this.appointments.values());
   }
@@ -31,6 +42,7 @@ export class Dues {
     return Math.min(
       this.times.read,
       streamed ? Infinity : this.times.polledRead,
+      ...this.doubts.values(),
     );
   }
 
@@ -49,7 +61,11 @@ export class Dues {
     const { read, polledRead } = this.times;
     this.drop("read");
     this.drop("polledRead");
-    if (await call()) return true;
+    const doubted = [...this.doubts.keys()];
+    if (await call()) {
+      this.confirm(doubted);
+      return true;
+    }
     this.add("read", read);
     this.add("polledRead", polledRead);
     return false;

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from "node:util";
 import { isInGear, isUnderWay } from "@companion/core/mergeReading";
+import type { Reading } from "@companion/core/snapshot";
 import { SECOND } from "@companion/core/time";
 import type { Pace } from "../budget/pace";
 import { maySeePosition } from "../fleet/access";
@@ -30,9 +32,16 @@ export interface ReadOptions {
 
 /** Time for a command to show in the car's own report. */
 const SETTLE_MS = 2 * SECOND;
+/** A car can accept a command and do nothing. Its stream then stays silent, as it does about what is not streamed. */
+const CONFIRM_MS = 10 * SECOND;
 const STREAM_START_MS = 30 * SECOND;
 /** However often apps connect, a car is asked no more often than this on their account. */
 const REOPEN_MS = 5 * SECOND;
+
+function alteredBy({ reading, before, after }: Change): string[] {
+  const names = Object.keys(reading) as (keyof Reading)[];
+  return names.filter((name) => !isDeepStrictEqual(before[name], after[name]));
+}
 
 /** Follows the plan for one VIN. A visit is a free state check, then a paid read if one is due. */
 export class Poller {
@@ -59,7 +68,7 @@ export class Poller {
     this.reader = new CarReader(services, car, this.stream, this.watchers);
     this.seesPosition = readersOf(car.links).some(maySeePosition);
     // The stream does not tell what a car is, so each is read once.
-    if (car.stampedAt === null) this.dues.add("read", notBefore);
+    if (car.equipment.carType === null) this.dues.add("read", notBefore);
     this.replan();
   }
 
@@ -118,7 +127,11 @@ export class Poller {
     this.replan();
   }
 
-  changed({ source, before, after, now }: Change): void {
+  changed(change: Change): void {
+    const { source, reading, before, after, now } = change;
+    if (source === "command")
+      this.dues.doubt(alteredBy(change), now + CONFIRM_MS);
+    if (source === "stream") this.dues.confirm(Object.keys(reading));
     const online = after.presence === "online";
     if (!online && before.presence === "online") this.stream.end();
     if (isInGear(before) && after.gear === "P" && source === "poll")
@@ -253,11 +266,11 @@ export class Poller {
   private async check(byPerson: boolean): Promise<boolean> {
     this.dues.checking(this.now());
     const online = await this.reader.check(byPerson);
-    const { snapshot, stampedAt } = this.car;
+    const { snapshot, equipment } = this.car;
     // A car that comes online is read for that reason, or sends all its fields.
     const away = snapshot.presence !== "online";
     if (away || this.stream.state === "live") this.dues.drop("polledRead");
-    if (away && stampedAt !== null) this.dues.drop("read");
+    if (away && equipment.carType !== null) this.dues.drop("read");
     return online;
   }
 

@@ -119,6 +119,18 @@ describe("a live stream", () => {
     expect(callsOf(car, "data")).toHaveLength(1);
   });
 
+  test("confirms a command at no cost, and a read corrects one that the car ignored", async () => {
+    const { world, user, car, path, snapshot } = await streamingCar();
+    await user.post(`${path}/commands`, { command: "auto_conditioning_start" });
+    await world.advance(MINUTE);
+    expect(callsOf(car, "data")).toEqual([]);
+    world.sim.fault({ effect: "ignore", on: "command" });
+    await user.post(`${path}/commands`, { command: "auto_conditioning_stop" });
+    await world.advance(MINUTE);
+    expect((await snapshot()).climateOn).toBe(true);
+    expect(callsOf(car, "data")).toHaveLength(1);
+  });
+
   test("pays for the odometer when a drive's last one does not come", async () => {
     const { world, car, snapshot } = await streamingCar();
     car.drive({ minutes: 2 });

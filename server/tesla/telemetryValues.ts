@@ -10,10 +10,14 @@ import {
 
 // Older firmware streams every value as a string, and an enumeration without its prefix.
 
+/** Beyond any odometer. */
+const LARGEST_SIGNAL = 1e7;
+
 export function numberSignal(value: unknown, decimals = 3): number | null {
   const text = textOf(value);
   const number = numberOf(text === null ? value : Number(text));
-  return number === null ? null : roundTo(number, decimals);
+  if (number === null || Math.abs(number) > LARGEST_SIGNAL) return null;
+  return roundTo(number, decimals);
 }
 
 export function flagSignal(value: unknown): boolean | null {
