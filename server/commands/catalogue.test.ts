@@ -149,7 +149,7 @@ test.each([
       car.set(given);
       if (name === "charge_start") car.plugIn({ start: false });
       await world.advance(SECOND);
-      await world.services.polling.readNow(vin, { byPerson: true });
+      await world.services.polling.readNow(vin);
       const effect = catalogue[name].shows?.(params, await snapshot());
       car.clearLog();
 
@@ -171,7 +171,7 @@ test.each([
         true,
       );
       await world.advance(SECOND);
-      await world.services.polling.readNow(vin, { byPerson: true });
+      await world.services.polling.readNow(vin);
       expect(showsEffect(effect, await snapshot()), `${name} when read`).toBe(
         true,
       );

@@ -33,13 +33,13 @@ export class CarReader {
   }
 
   /** Free. True if the car is online. */
-  async check(byPerson: boolean): Promise<boolean> {
+  async check(): Promise<boolean> {
     const { clock, fleet, reads, notFound } = this.services;
     const { vin, links } = this.car;
     this.checkedAt = clock.now();
     const answered = await this.attempt("check", async () => {
       const listed = await asAnyReader(links, ({ userId }) =>
-        reads.presence(userId, vin, { byPerson }).catch((error: unknown) => {
+        reads.presence(userId, vin).catch((error: unknown) => {
           if (isTeslaError(error, "not_found")) notFound(userId);
           throw error;
         }),
@@ -56,13 +56,13 @@ export class CarReader {
   }
 
   /** Paid. True if the snapshot is now current. */
-  read(byPerson: boolean): Promise<boolean> {
+  read(): Promise<boolean> {
     const { clock, fleet, reads } = this.services;
     const { vin, links } = this.car;
     const startedAt = clock.now();
     return this.attempt("read", async () => {
       const { at, reading, equipment } = await asAnyReader(links, (reader) =>
-        reads.vehicleData(reader.userId, vin, { byPerson }),
+        reads.vehicleData(reader.userId, vin),
       );
       // The stream knows the level's fraction, and would not say it again.
       if (this.stream.state === "live" && reading.batteryPct !== null)

@@ -8,7 +8,6 @@ export class Dues {
     read: Infinity,
     polledRead: Infinity,
   };
-  private readonly appointments = new Map<string, number>();
 
   /** Values that a command has put in the snapshot, and when to read the car unless it has reported them by then. */
   private readonly doubts = new Map<string, number>();
@@ -21,11 +20,6 @@ export class Dues {
     this.times[due] = Infinity;
   }
 
-  appoint(name: string, at: number | null): void {
-    if (at === null) this.appointments.delete(name);
-    else this.appointments.set(name, at);
-  }
-
   doubt(names: string[], at: number): void {
     for (const name of names) this.doubts.set(name, at);
   }
@@ -34,8 +28,8 @@ export class Dues {
     for (const name of names) this.doubts.delete(name);
   }
 
-  checkAt(): number {
-    return Math.min(this.times.check, ...this.appointments.values());
+  get checkAt(): number {
+    return this.times.check;
   }
 
   readAt(streamed: boolean): number {
@@ -46,14 +40,8 @@ export class Dues {
     );
   }
 
-  /** A check is being made. An appointment that it keeps calls for a read as well. */
   checking(now: number): void {
     if (this.times.check <= now) this.drop("check");
-    for (const [name, at] of this.appointments) {
-      if (at > now) continue;
-      this.appointments.delete(name);
-      this.add("polledRead", now);
-    }
   }
 
   /** Settles the reads that are owed before the call: what comes to be owed during it may have happened after the car answered. */

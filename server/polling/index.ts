@@ -5,7 +5,7 @@ import type { Services } from "../services";
 import { isTeslaError } from "../tesla/errors";
 import { syncWithTesla } from "../vehicles/sync";
 import type { DataNeed } from "./planner";
-import { Poller, type PollerServices, type ReadOptions } from "./poller";
+import { Poller, type PollerServices } from "./poller";
 
 declare module "../services" {
   interface Services {
@@ -77,19 +77,14 @@ export class Polling {
     return this.pollers.get(vin);
   }
 
-  /** True if the snapshot is current afterwards. False for a sleeping car, a failure, or another server's car. */
-  async readNow(vin: string, options: ReadOptions = {}): Promise<boolean> {
-    return (await this.of(vin)?.readNow(options)) ?? false;
+  /** A state check, then a read. False for a sleeping car, a failure, a spent budget, or another server's car. */
+  async readNow(vin: string): Promise<boolean> {
+    return (await this.of(vin)?.readNow()) ?? false;
   }
 
   /** Something has probably changed, as after a command. Works on any server. */
   checkSoon(vin: string): void {
     this.services.cluster.publish("stirred", { vin });
-  }
-
-  /** Asks for a state check at this time, and a read if the car is then online. One per name. */
-  checkAt(vin: string, name: string, at: number | null): void {
-    this.of(vin)?.appoint(name, at);
   }
 
   setNeeds(vin: string, needs: readonly DataNeed[]): void {

@@ -21,15 +21,6 @@ export interface PollerServices extends ReaderServices {
   visited(car: Readonly<Car>): void;
 }
 
-export interface ReadOptions {
-  /** A snapshot this young will do. */
-  maxAgeMs?: number;
-  /** A live stream counts as current, at no cost. */
-  trustStream?: boolean;
-  /** Someone is waiting for it, so the budget does not hold it back. */
-  byPerson?: boolean;
-}
-
 /** Time for a command to show in the car's own report. */
 const SETTLE_MS = 2 * SECOND;
 /** A car can accept a command and do nothing. Its stream then stays silent, as it does about what is not streamed. */
@@ -77,25 +68,19 @@ export class Poller {
     this.timer?.cancel();
   }
 
-  readNow(options: ReadOptions): Promise<boolean> {
-    const { byPerson = false } = options;
-    if (this.isCurrent(options)) return Promise.resolve(true);
-    const visit = async (): Promise<boolean> => {
-      if (!byPerson) this.waitingRead = undefined;
-      if (this.isCurrent(options)) return true;
-      const allowed =
-        byPerson || this.services.paceOf(this.car.vin) !== "spent";
-      return (await this.check(byPerson)) && allowed && this.read(byPerson);
-    };
-    // A read that is already under way may have missed what the caller asks about, so only a waiting one is shared.
-    if (byPerson) return this.enqueue(visit);
-    return (this.waitingRead ??= this.enqueue(visit));
+  /** A read that is already under way may have missed what the caller asks about, so only a waiting one is shared. */
+  readNow(): Promise<boolean> {
+    return (this.waitingRead ??= this.enqueue(async () => {
+      this.waitingRead = undefined;
+      const allowed = this.services.paceOf(this.car.vin) !== "spent";
+      return (await this.check()) && allowed && this.read();
+    }));
   }
 
   /** Free. True if the car is online. */
   async isOnline(): Promise<boolean> {
     if (this.now() - this.reader.checkedAt >= REOPEN_MS)
-      await this.enqueue(() => this.check(false));
+      await this.enqueue(() => this.check());
     return this.car.snapshot.presence === "online";
   }
 
@@ -106,11 +91,6 @@ export class Poller {
     this.reader.retryNow();
     this.owe("check", at);
     this.owe("polledRead", at);
-  }
-
-  appoint(name: string, at: number | null): void {
-    this.dues.appoint(name, at);
-    this.replan();
   }
 
   linksChanged(): void {
@@ -230,7 +210,7 @@ export class Poller {
     checkAt,
     readAt,
   }: Pick<Plan, "checkAt" | "readAt">): number {
-    const planned = Math.min(checkAt, readAt, this.dues.checkAt());
+    const planned = Math.min(checkAt, readAt, this.dues.checkAt);
     return Math.max(this.reader.retryAt("check") ?? planned, this.notBefore);
   }
 
@@ -244,8 +224,8 @@ export class Poller {
     if (this.visitAt(this.plan()) > this.now()) return this.replan();
     await this.enqueue(() =>
       this.services.limit(async () => {
-        if (this.stopped || !(await this.check(false))) return;
-        if (this.plan().readAt <= this.now()) await this.read(false);
+        if (this.stopped || !(await this.check())) return;
+        if (this.plan().readAt <= this.now()) await this.read();
       }),
     );
   }
@@ -263,9 +243,9 @@ export class Poller {
     }
   }
 
-  private async check(byPerson: boolean): Promise<boolean> {
+  private async check(): Promise<boolean> {
     this.dues.checking(this.now());
-    const online = await this.reader.check(byPerson);
+    const online = await this.reader.check();
     const { snapshot, equipment } = this.car;
     // A car that comes online is read for that reason, or sends all its fields.
     const away = snapshot.presence !== "online";
@@ -274,16 +254,8 @@ export class Poller {
     return online;
   }
 
-  private read(byPerson: boolean): Promise<boolean> {
-    return this.dues.reading(() => this.reader.read(byPerson));
-  }
-
-  private isCurrent({ maxAgeMs = 0, trustStream }: ReadOptions): boolean {
-    const { at } = this.car.snapshot;
-    if (at !== null && this.now() - Date.parse(at) < maxAgeMs) return true;
-    const whole =
-      this.stream.state === "live" && this.dues.readAt(true) === Infinity;
-    return trustStream === true && whole;
+  private read(): Promise<boolean> {
+    return this.dues.reading(() => this.reader.read());
   }
 
   private streamEnded(): void {
