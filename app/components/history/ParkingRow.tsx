@@ -26,6 +26,10 @@ export function ParkingRow({ spot, timeZone }: ParkingRowProps): ReactElement {
   const navigation = useNavigation();
   const { floor, photos } = spot;
   const time = format.time(spot.at, timeZone);
+  const lines = [
+    preview(spot.note),
+    photos.length > 0 && t("history.photos.count", { count: photos.length }),
+  ];
   return (
     <Card flush>
       <Row
@@ -35,12 +39,7 @@ export function ParkingRow({ spot, timeZone }: ParkingRowProps): ReactElement {
             ? t("history.parking.atFloor", { time, floor })
             : t("history.parking.at", { time })
         }
-        subtitle={preview(spot.note)}
-        value={
-          photos.length > 0
-            ? t("history.photos.count", { count: photos.length })
-            : undefined
-        }
+        subtitle={lines.filter(Boolean).join("\n")}
         onPress={() => navigation.navigate("ParkingSpot", { spotId: spot.id })}
         testID="parking-row"
       />
