@@ -9,6 +9,8 @@ export default defineConfig({
     exclude: [
       "**/node_modules/**",
       ...(process.env.SHARED_DIR ? [] : [sharedTests]),
+      // These kill and starve real processes in real time.
+      ...(process.env.TEST_SLOW ? [] : ["**/*.slow.test.ts"]),
     ],
     setupFiles: ["testing/setup.ts"],
     isolate: false,

@@ -1,8 +1,12 @@
 import { catalogue } from "@companion/core/commandCatalogue";
+import { SECOND } from "@companion/core/time";
 import { Turns } from "../turns";
 import type { Tools } from "./carLine";
 import type { Job, SharedWake } from "./job";
 import { CommandRun } from "./run";
+import type { CommandRow } from "./tables";
+
+const HAND_OVER_MS = 2 * SECOND;
 
 function settingOf({ row, params }: Job): string | undefined {
   return catalogue[row.command].setting?.(params);
@@ -16,8 +20,11 @@ export class CommandQueues {
   >();
   private readonly turns = new Turns();
   private sweepAsked = false;
+  private readonly startedAt: number;
 
-  constructor(private readonly tools: Tools) {}
+  constructor(private readonly tools: Tools) {
+    this.startedAt = tools.services.clock.now();
+  }
 
   /** Resolves when the command has ended. */
   async add(job: Job): Promise<void> {
@@ -74,8 +81,17 @@ export class CommandQueues {
         const queued = [...(this.cars.get(row.vin)?.jobs ?? [])].some(
           (job) => job.row.id === row.id,
         );
-        if (services.fleet.car(row.vin) && !queued) await ledger.abandon(row);
+        if (!services.fleet.car(row.vin) || queued) continue;
+        if (this.mayBeOnItsWay(row))
+          services.clock.after(HAND_OVER_MS, () => this.sweep());
+        else await ledger.abandon(row);
       }
     });
+  }
+
+  /** A row is stored a moment before its server hears of it. */
+  private mayBeOnItsWay({ runner, at }: CommandRow): boolean {
+    const now = this.tools.services.clock.now();
+    return runner === null && at > Math.max(this.startedAt, now - HAND_OVER_MS);
   }
 }

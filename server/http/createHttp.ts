@@ -19,7 +19,7 @@ import {
 import { version } from "../../package.json";
 import type { Config } from "../config";
 import { notFound, replyWithError } from "./errors";
-import { limitInput, MAX_BODY_BYTES } from "./limits";
+import { limitInput, MAX_BODY_BYTES, MAX_REQUEST_MS } from "./limits";
 
 export type Http = FastifyInstance<
   RawServerDefault,
@@ -39,7 +39,8 @@ export async function createHttp(
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30_000,
+    requestTimeout: MAX_REQUEST_MS,
+    http: { headersTimeout: MAX_REQUEST_MS, connectionsCheckingInterval: 1000 },
     forceCloseConnections: true,
     trustProxy: (_address, hop) => hop < config.TRUSTED_PROXIES,
     frameworkErrors: replyWithError,
@@ -57,7 +58,13 @@ export async function createHttp(
     max: config.RATE_LIMIT_PER_MINUTE,
     keyGenerator: (request) => request.userId || request.ip,
   });
-  await http.register(websocket, { options: { maxPayload: 1024 } });
+  await http.register(websocket, {
+    options: { maxPayload: 1024 },
+    // A polite close waits 30 s for a client that has stopped reading.
+    async preClose() {
+      for (const client of http.websocketServer.clients) client.terminate();
+    },
+  });
   await http.register(swagger, {
     openapi: {
       openapi: "3.1.0",

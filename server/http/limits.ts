@@ -2,6 +2,8 @@ import type { FastifyInstance } from "fastify";
 import { ApiError } from "./errors";
 
 export const MAX_BODY_BYTES = 64 * 1024;
+/** How long a client may take to send its request. */
+export const MAX_REQUEST_MS = 15_000;
 const MAX_NESTING = 10;
 
 function faultIn(
