@@ -1,7 +1,13 @@
 import { z } from "zod";
 import { chargeLimitRange } from "./commandCatalogue";
-import { distanceKm, latSchema, lonSchema, type Position } from "./geo";
-import { timeOfDaySchema, weekdaysSchema } from "./time";
+import {
+  distanceKm,
+  latSchema,
+  lonSchema,
+  positionOf,
+  type Position,
+} from "./geo";
+import { DAY, timeOfDaySchema, weekdaysSchema } from "./time";
 
 export const MOST_SCHEDULES = 10;
 
@@ -71,6 +77,8 @@ export const chargeScheduleSchema = settings.extend({
   ]),
   /** A command's error code, with `failed` and `not_removed`. */
   errorCode: z.string().nullable(),
+  /** `null` unless it is on, and stored in the car. */
+  nextStartAt: z.iso.datetime().nullable(),
   lastDueAt: z.iso.datetime().nullable(),
   lastOutcome: z.enum(targetOutcomes).nullable(),
 });
@@ -84,6 +92,21 @@ export function isOnItsWay({
 
 export function isSamePlace(one: Position, other: Position): boolean {
   return distanceKm(one, other) <= SAME_PLACE_KM;
+}
+
+/** When a car that is plugged in at this place starts by itself, if that is within a day. */
+export function comingStart(
+  schedules: ChargeSchedule[],
+  car: Position,
+  now: number,
+): string | undefined {
+  return schedules
+    .flatMap(({ nextStartAt, ...schedule }) => {
+      const place = positionOf(schedule);
+      return nextStartAt && place && isSamePlace(place, car) ? nextStartAt : [];
+    })
+    .sort()
+    .find((at) => Date.parse(at) > now && Date.parse(at) - now < DAY);
 }
 
 export function isReadyNextDay({

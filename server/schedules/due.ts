@@ -1,9 +1,9 @@
 import { positionOf } from "@companion/core/geo";
 import { isSamePlace, type TargetOutcome } from "@companion/core/schedule";
 import type { Snapshot } from "@companion/core/snapshot";
-import { MINUTE, minutesOfDay, SECOND } from "@companion/core/time";
-import { TZDate } from "@date-fns/tz";
+import { MINUTE, SECOND } from "@companion/core/time";
 import type { Change } from "../fleet/observer";
+import { nextStart } from "./nextStart";
 import type { Plan } from "./view";
 
 /** The car wakes itself for its schedule, which takes a moment. */
@@ -57,29 +57,6 @@ export const freshMemory: DueMemory = {
   chargeEndedAt: 0,
   starts: {},
 };
-
-export function nextStart(
-  {
-    days,
-    startTime,
-    timeZone,
-  }: Pick<ActiveSchedule, "days" | "startTime" | "timeZone">,
-  after: number,
-): number {
-  const today = new TZDate(after, timeZone);
-  for (let ahead = 0; ; ahead++) {
-    if (!days.includes((today.getDay() + ahead) % 7)) continue;
-    const at = new TZDate(
-      today.getFullYear(),
-      today.getMonth(),
-      today.getDate() + ahead,
-      0,
-      minutesOfDay(startTime),
-      timeZone,
-    ).getTime();
-    if (at > after) return at;
-  }
-}
 
 function followLimit(
   before: DueMemory,

@@ -8,6 +8,7 @@ import { MINUTE, toIso } from "@companion/core/time";
 import { toFlag } from "../db/tables";
 import { maySeePosition } from "../fleet/access";
 import type { Link } from "../fleet/link";
+import { nextStart } from "./nextStart";
 import type { ScheduleRow } from "./tables";
 
 /** Longer than its commands run. What is still on its way by then was lost in a restart, and is not sent late. */
@@ -65,12 +66,17 @@ export function scheduleOf(
   link: Link,
   now: number,
 ): ChargeSchedule {
+  const plan = planOf(row);
+  const inForce = row.carStatus === "stored" && plan.enabled;
   return {
     id: row.id,
     vehicleId: link.id,
-    ...planOf(row),
+    ...plan,
     ...(!maySeePosition(link) && { lat: null, lon: null }),
     ...standingOf(row, now),
+    nextStartAt: inForce
+      ? toIso(nextStart({ ...plan, timeZone: link.timeZone }, now))
+      : null,
     lastDueAt: row.lastDueAt === null ? null : toIso(row.lastDueAt),
     lastOutcome: row.lastOutcome,
   };

@@ -70,7 +70,7 @@ export function ChargeActions(): ReactElement {
               variant={flow === "start" ? "primary" : "secondary"}
               compact={both}
               icon={both ? undefined : flow === "start" ? Bolt : Stop}
-              label={t(`charging.actions.${flow}`)}
+              label={t(`charging.actions.${both ? "startShort" : flow}`)}
               onPress={() => void flowControl.send(flowCommand)}
               disabled={flowControl.disabled || flowControl.pending}
               testID={`charge-${flow}`}

@@ -16,7 +16,12 @@ export function FlowFigures(): ReactElement | null {
   const { stage, type, powerKW, flowingA } = useChargeView();
   const counterKWh = useSnapshot((snapshot) => snapshot.chargeCounterKWh);
   const charge = useCurrentCharge();
-  if (stage === "disconnected" || stage === "scheduled") return null;
+  if (
+    stage === "disconnected" ||
+    stage === "scheduled" ||
+    (stage === "stopped" && !charge)
+  )
+    return null;
   if (stage === "unknown" || stage === "noPower")
     return <Txt testID="charge-advice">{t(`charging.advice.${stage}`)}</Txt>;
 

@@ -6,7 +6,7 @@ import { Segmented } from "components/kit/Segmented";
 import { useFormat } from "hooks/useFormat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { haptics } from "utils/haptics";
 import { space } from "utils/theme";
 import { DAILY_LIMIT } from "./LimitBar";
@@ -18,6 +18,12 @@ interface LimitPresetsProps {
 }
 
 const { min, max } = chargeLimitRange;
+const presets = [
+  { name: "daily", value: DAILY_LIMIT },
+  { name: "trip", value: max },
+] as const;
+/** The narrowest screen on which both presets fit with their numbers. */
+const ROOMY_WIDTH = 360;
 
 /** The two usual limits, between buttons for the single points that a drag skips. */
 export function LimitPresets({
@@ -27,6 +33,8 @@ export function LimitPresets({
 }: LimitPresetsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_WIDTH;
   const label = t("charging.limit.label");
 
   function nudge(direction: "less" | "more"): ReactElement {
@@ -52,18 +60,12 @@ export function LimitPresets({
       <View style={styles.presets}>
         <Segmented
           label={t("charging.limit.presets")}
-          options={[
-            {
-              value: DAILY_LIMIT,
-              label: t("charging.limit.daily", {
-                percent: format.percent(DAILY_LIMIT),
-              }),
-            },
-            {
-              value: max,
-              label: t("charging.limit.trip", { percent: format.percent(max) }),
-            },
-          ]}
+          options={presets.map(({ name, value }) => ({
+            value,
+            label: roomy
+              ? `${t(`charging.limit.${name}`)} ${format.percent(value)}`
+              : t(`charging.limit.${name}`),
+          }))}
           value={value}
           onChange={onChoose}
           disabled={disabled}

@@ -1,4 +1,6 @@
 import type { ChargeStage } from "@companion/core/charging";
+import { positionOf } from "@companion/core/geo";
+import { comingStart } from "@companion/core/schedule";
 import Asleep from "@material-symbols/svg-400/rounded/bedtime.svg";
 import Bolt from "@material-symbols/svg-400/rounded/bolt-fill.svg";
 import Check from "@material-symbols/svg-400/rounded/check.svg";
@@ -14,6 +16,7 @@ import { Txt } from "components/kit/Txt";
 import { useChargeClock } from "hooks/useChargeClock";
 import { useChargeView } from "hooks/useChargeView";
 import { useConnection } from "hooks/useConnection";
+import { useSchedules } from "hooks/useSchedules";
 import { useSnapshot } from "hooks/useSnapshot";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +37,17 @@ const looks: Record<ChargeStage, { icon: Glyph; tone: Tone }> = {
 export function StageLine(): ReactElement {
   const { t } = useTranslation();
   const clock = useChargeClock();
-  const { stage, type, startsAt } = useChargeView();
+  const { type, ...view } = useChargeView();
+  const schedules = useSchedules().data ?? [];
+  // A streaming car does not say that it waits, so our own schedules tell.
+  const ownStart = useSnapshot((snapshot) => {
+    const position = positionOf(snapshot);
+    return (position && comingStart(schedules, position, Date.now())) ?? null;
+  });
+  const startsAt =
+    view.startsAt ??
+    (view.stage === "stopped" && type === "AC" ? ownStart : null);
+  const stage = startsAt ? "scheduled" : view.stage;
   const { stale, online } = useConnection();
   const awake = useSnapshot(({ presence }) => presence === "online");
   const current = online && !stale;

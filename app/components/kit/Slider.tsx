@@ -135,10 +135,12 @@ export function Slider({
 
 const styles = StyleSheet.create({
   frame: { height: TOUCH_TARGET },
-  // A drag in a browser must not turn into a scroll, which would end it unreported.
+  // A drag in a browser must not turn into a scroll or a selection, which would end it unreported.
   track: {
     flex: 1,
-    ...Platform.select({ web: { touchAction: "none", cursor: "pointer" } }),
+    ...Platform.select({
+      web: { touchAction: "none", userSelect: "none", cursor: "pointer" },
+    }),
   },
   disabled: { opacity: 0.45 },
 });

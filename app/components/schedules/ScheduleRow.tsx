@@ -60,7 +60,7 @@ export function ScheduleRow({
         <Txt variant="caption" tone="muted">
           {format.weekdays(days)}
           {precondition &&
-            ` · ${t("charging.schedules.ready", { time: format.timeOfDay(readyBy) })}`}
+            `\n${t("charging.schedules.ready", { time: format.timeOfDay(readyBy) })}`}
         </Txt>
         <Badge
           label={t(`charging.schedules.status.${status}`)}
