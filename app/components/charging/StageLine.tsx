@@ -42,7 +42,9 @@ export function StageLine(): ReactElement {
   // A streaming car does not say that it waits, so our own schedules tell.
   const ownStart = useSnapshot((snapshot) => {
     const position = positionOf(snapshot);
-    return (position && comingStart(schedules, position, Date.now())) ?? null;
+    // The phone's clock may be behind the car's.
+    const now = Math.max(Date.now(), snapshot.at ? Date.parse(snapshot.at) : 0);
+    return (position && comingStart(schedules, position, now)) ?? null;
   });
   const startsAt =
     view.startsAt ??
