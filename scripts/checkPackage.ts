@@ -12,15 +12,7 @@ import { name, version } from "../package.json";
 
 const require = createRequire(import.meta.url);
 const scratch = mkdtempSync(join(tmpdir(), "companion-package-"));
-const commands = [
-  "demo",
-  "serve",
-  "setup",
-  "doctor",
-  "invite",
-  "backup",
-  "import-stations",
-];
+const commands = ["demo", "serve", "setup", "doctor", "invite", "backup"];
 
 function run(cwd: string, file: string, ...args: string[]): string {
   return execFileSync(file, args, { cwd, encoding: "utf8", stdio: "pipe" });
