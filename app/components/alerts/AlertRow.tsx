@@ -48,7 +48,9 @@ export function AlertRow({ alert, namesCar }: AlertRowProps): ReactElement {
           {body}
         </Txt>
         {footnotes.length > 0 && (
-          <Txt variant="caption">{footnotes.join(" · ")}</Txt>
+          <Txt variant="caption">
+            {footnotes.join(t("common.factSeparator"))}
+          </Txt>
         )}
       </View>
       <View style={styles.margin}>

@@ -66,7 +66,7 @@ export function HistoryRow({
           {text.status(row)}
         </Txt>
         <Txt variant="caption" tone="muted">
-          {facts.join(" · ")}
+          {facts.join(t("common.factSeparator"))}
         </Txt>
       </View>
     </Card>

@@ -27,7 +27,7 @@ export function ChargeLine(): ReactElement | null {
         t("shell.charge.left", { time: format.duration(minutesToFull) }),
     ]
       .filter(Boolean)
-      .join(t("shell.charge.separator"));
+      .join(t("common.factSeparator"));
 
   return (
     <View style={styles.line}>
