@@ -177,10 +177,10 @@ describe("running", () => {
   });
 
   it("ends a chain of automations that set each other off", async () => {
-    const { world, user, car, list, add, see, sent } = await garage();
+    const { world, user, car, add, see, sent } = await garage();
     const charging = { kind: "chargeState", op: "is", value: "charging" };
     await see({ batteryPct: 40 });
-    await add([charging], [{ kind: "charge_stop" }]);
+    const stopper = await add([charging], [{ kind: "charge_stop" }]);
     await add([{ ...charging, value: "stopped" }], [{ kind: "charge_start" }]);
     car.plugIn({});
     await see({});
@@ -190,7 +190,7 @@ describe("running", () => {
     expect(count).toBeLessThanOrEqual(2 * automationLimits.runsPerHour);
     await world.advance(3 * HOUR);
     expect(sent()).toHaveLength(count);
-    expect((await user.get(list))[0].lastRun.skipReason).toBe("too_often");
+    expect((await user.get(stopper)).lastRun.skipReason).toBe("too_often");
   });
 
   it.each(["switched off", "deleted"])(
