@@ -4,7 +4,7 @@ import { Icon } from "components/kit/Icon";
 import { Touchable } from "components/kit/Touchable";
 import { Txt } from "components/kit/Txt";
 import { MapCanvas } from "components/map/MapCanvas";
-import { useSnapshot } from "hooks/useSnapshot";
+import { useMapCar } from "hooks/useMapCar";
 import { useVehicle } from "hooks/useVehicle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,11 +16,7 @@ export function MiniMap(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { locationVisible } = useVehicle();
-  const car = useSnapshot(({ lat, lon, headingDeg }) =>
-    lat === null || lon === null
-      ? null
-      : { position: { lat, lon }, heading: headingDeg },
-  );
+  const car = useMapCar();
 
   return (
     <Touchable
