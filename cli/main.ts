@@ -69,6 +69,15 @@ program
   .argument("<folder>", "a new folder")
   .action(async (folder) => (await import("./backup")).backup(folder));
 
+program
+  .command("import-stations")
+  .description("load charging sites from Open Charge Map's export")
+  .argument("<folder>", "the export's data folder")
+  .argument("[countries...]", "codes such as DE GB; default: all")
+  .action(async (folder, countries) =>
+    (await import("./importStations")).importStations(folder, countries),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {
