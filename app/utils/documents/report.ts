@@ -38,23 +38,19 @@ function healthWords(
 ): string {
   if (health.capacityKWh === null) return t("insights.health.needMore");
   if (health.sohPct === null) return t("common.unknown");
-  return format.list([
-    format.percent(health.sohPct, 1),
-    t(`insights.health.confidence.${health.confidence}`),
-  ]);
+  const confidence = t(`insights.health.confidence.${health.confidence}`);
+  return `${format.percent(health.sohPct, 1)} (${confidence})`;
 }
 
-function priceWords(
+function priceLines(
   { t, format }: PageContext,
   { prices }: MonthlyReport,
-): string {
-  if (prices.currency === null) return t("insights.document.noPrices");
-  return (["electricityPerKWh", "petrolPerLitre", "petrolL100km"] as const)
-    .map(
-      (name) =>
-        `${t(`insights.prices.${name}`, { distance: 100 })}: ${format.editable(prices[name])}`,
-    )
-    .join(" · ");
+): string[] {
+  if (prices.currency === null) return [t("insights.document.noPrices")];
+  return (["electricityPerKWh", "petrolPerLitre", "petrolL100km"] as const).map(
+    (name) =>
+      `${t(`insights.prices.${name}`, { distance: 100 })}: ${format.editable(prices[name])}`,
+  );
 }
 
 export function reportPage(
@@ -75,7 +71,7 @@ export function reportPage(
     markup`<div class="card grid">${figuresOf(context, report).map(([label, value]) => markup`<p class="figure"><span>${label}</span><b>${value}</b></p>`)}</div>`,
     markup`<div class="grid">${chartsOf(report, t, format).map(printedChart)}</div>`,
     notes([
-      priceWords(context, report),
+      ...priceLines(context, report),
       sessions > 0 && t("insights.analytics.unmetered", { sessions }),
       t("insights.document.zone", { zone: vehicle.timeZone }),
       t("insights.document.estimate"),
