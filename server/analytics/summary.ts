@@ -15,13 +15,11 @@ export async function summarise(
   prices: Prices | undefined,
 ): Promise<Analytics> {
   const [trips, sessions] = await Promise.all([
-    visibleTrips(db, link)
-      .where("startAt", ">=", span.from)
+    visibleTrips(db, link, span.from)
       .select(["startAt", "distanceKm", "energyKWh"])
       .where("startAt", "<", span.to)
       .execute(),
-    visibleSessions(db, link)
-      .where("startAt", ">=", span.from)
+    visibleSessions(db, link, span.from)
       .select(["startAt", "energyAddedKWh", "costPerKWh"])
       .where("startAt", "<", span.to)
       .execute(),

@@ -4,16 +4,20 @@ import type { Database, Tables } from "../db/tables";
 import { maySeePosition, visibleSpan } from "../fleet/access";
 import type { Link } from "../fleet/link";
 
-/** The trips that are this user's to see; the caller chooses the columns. */
+/**
+ * The trips that are this user's to see; the caller chooses the columns.
+ * Give a later start as `since`: of two lower bounds, SQLite seeks by only one.
+ */
 export function visibleTrips(
   db: Database,
   link: Link,
+  since = 0,
 ): SelectQueryBuilder<Tables, "trips", object> {
   const { from, to } = visibleSpan(link);
   return db
     .selectFrom("trips")
     .where("vin", "=", link.vin)
-    .where("startAt", ">=", from)
+    .where("startAt", ">=", Math.max(from, since))
     .where("endAt", "<=", to);
 }
 
@@ -25,6 +29,7 @@ type PricedTables = Omit<Tables, "sessionPrices"> & {
 export function visibleSessions(
   db: Database,
   link: Link,
+  since = 0,
 ): SelectQueryBuilder<
   PricedTables,
   "chargeSessions" | "sessionPrices",
@@ -37,7 +42,7 @@ export function visibleSessions(
       join.onRef("sessionId", "=", "id").on("linkId", "=", link.id),
     )
     .where("vin", "=", link.vin)
-    .where("startAt", ">=", from)
+    .where("startAt", ">=", Math.max(from, since))
     .where("endAt", "<=", to) as never;
 }
 
