@@ -1,5 +1,6 @@
 import type { Station } from "@companion/core/station";
 import { useTranslation } from "react-i18next";
+import { connectorNames } from "utils/connectorNames";
 import { useFormat } from "./useFormat";
 
 /** One line for each thing that is known about a station. */
@@ -13,7 +14,10 @@ export function useStationFacts(): (station: Station) => string[] {
     totalStalls: total,
   }) => {
     const plugs = connectors.map(({ type, kw }) =>
-      t("places.stations.plug", { type, power: format.power(kw) }),
+      t("places.stations.plug", {
+        type: connectorNames[type],
+        power: format.power(kw),
+      }),
     );
     const stalls =
       free === null || total === null

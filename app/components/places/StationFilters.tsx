@@ -5,6 +5,7 @@ import { Stepper } from "components/kit/Stepper";
 import { useFormat } from "hooks/useFormat";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { connectorNames } from "utils/connectorNames";
 
 export interface StationFilter {
   radiusKm: number;
@@ -34,7 +35,10 @@ export function StationFilters({
           label={t("places.stations.connector")}
           options={[
             any,
-            ...connectorTypes.map((type) => ({ value: type, label: type })),
+            ...connectorTypes.map((type) => ({
+              value: type,
+              label: connectorNames[type],
+            })),
           ]}
           value={value.connector ?? ANY}
           onChange={(type) =>
@@ -50,7 +54,7 @@ export function StationFilters({
             any,
             ...POWERS_KW.map((kw) => ({
               value: String(kw),
-              label: format.power(kw),
+              label: `${format.number(kw)} ${format.unit("power")}`,
             })),
           ]}
           value={String(value.minKW ?? ANY)}
@@ -60,16 +64,18 @@ export function StationFilters({
           testID="min-power"
         />
       </Field>
-      <Stepper
-        label={t("places.stations.radius")}
-        value={value.radiusKm}
-        min={radiusRange.min}
-        max={radiusRange.max}
-        step={5}
-        format={(km) => format.distance(km)}
-        onChange={(radiusKm) => onChange({ ...value, radiusKm })}
-        testID="radius"
-      />
+      <Field label={t("places.stations.radius")}>
+        <Stepper
+          label={t("places.stations.radius")}
+          value={value.radiusKm}
+          min={radiusRange.min}
+          max={radiusRange.max}
+          step={5}
+          format={(km) => format.distance(km)}
+          onChange={(radiusKm) => onChange({ ...value, radiusKm })}
+          testID="radius"
+        />
+      </Field>
     </>
   );
 }
