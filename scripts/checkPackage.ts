@@ -12,7 +12,15 @@ import { name, version } from "../package.json";
 
 const require = createRequire(import.meta.url);
 const scratch = mkdtempSync(join(tmpdir(), "companion-package-"));
-const commands = ["demo", "serve", "setup", "doctor", "invite", "backup"];
+const commands = [
+  "demo",
+  "serve",
+  "setup",
+  "doctor",
+  "invite",
+  "backup",
+  "import-stations",
+];
 
 function run(cwd: string, file: string, ...args: string[]): string {
   return execFileSync(file, args, { cwd, encoding: "utf8", stdio: "pipe" });
